@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+
+export { ErrorBoundary } from '@/components/error-boundary';
+
+/** Screens that several tabs open lie above the tabs, so Back returns to whichever one opened them. */
+export default function SignedInLayout() {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

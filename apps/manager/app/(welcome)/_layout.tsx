@@ -1,0 +1,4 @@
+export { ErrorBoundary } from '@/components/error-boundary';
+export { ScreenStack as default } from '@/navigation/screen-stack';
+
+export const unstable_settings = { anchor: 'welcome' };

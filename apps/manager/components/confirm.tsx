@@ -1,0 +1,45 @@
+import { useSyncExternalStore } from 'react';
+import { ConfirmDialog, type Question } from './confirm-dialog';
+
+interface OpenQuestion {
+  question: Question;
+  answer: (confirmed: boolean) => void;
+}
+
+let open: OpenQuestion | null = null;
+const listeners = new Set<() => void>();
+
+function setOpen(next: OpenQuestion | null) {
+  open = next;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Asks a yes-or-no question. It stands in for `Alert.alert`, which does nothing in a browser. */
+export function confirm(question: Question): Promise<boolean> {
+  open?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      setOpen(null);
+      resolve(confirmed);
+    };
+    setOpen({ question, answer });
+  });
+}
+
+export function ConfirmHost() {
+  const current = useSyncExternalStore(subscribe, () => open);
+  if (!current) return null;
+  return (
+    <ConfirmDialog
+      visible
+      {...current.question}
+      onConfirm={() => current.answer(true)}
+      onCancel={() => current.answer(false)}
+    />
+  );
+}

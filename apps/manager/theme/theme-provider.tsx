@@ -1,0 +1,46 @@
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from './themes';
+import { ThemeContext } from './use-theme';
+
+export type ThemeChoice = 'light' | 'dark' | 'system';
+
+function toNavigationTheme({ scheme, colors }: Theme) {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.primary,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.danger,
+    },
+  };
+}
+
+/** Makes the keyboard, pickers and scroll bars, which the system draws, follow the choice. */
+function applyToSystem(choice: ThemeChoice, theme: Theme) {
+  if (Platform.OS === 'web') document.documentElement.style.colorScheme = theme.scheme;
+  else Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  void setBackgroundColorAsync(theme.colors.page);
+}
+
+export function ThemeProvider({ choice, children }: { choice: ThemeChoice; children: ReactNode }) {
+  const systemScheme = useColorScheme();
+  const theme = (choice === 'system' ? systemScheme : choice) === 'dark' ? darkTheme : lightTheme;
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+
+  useEffect(() => applyToSystem(choice, theme), [choice, theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
+    </ThemeContext>
+  );
+}
