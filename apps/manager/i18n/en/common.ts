@@ -28,6 +28,7 @@ export const common = {
     withValue: '{{label}}: {{value}}',
     hidePassword: 'Hide password',
     showPassword: 'Show password',
+    noOptions: 'Nothing to choose from yet',
     noMatches: 'No matches',
     noMatchesHint: 'Check the spelling or try fewer letters.',
     selected: '{{total}} selected',

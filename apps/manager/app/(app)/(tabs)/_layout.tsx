@@ -1,0 +1,7 @@
+import { AppTabs } from '@/navigation/app-tabs';
+
+export { ErrorBoundary } from '@/components/error-boundary';
+
+export default function TabsLayout() {
+  return <AppTabs badges={{}} />;
+}
