@@ -1,0 +1,2 @@
+export { parseRecording, type RecordingFormat } from './parse-recording';
+export { RecordingError } from './row';

@@ -1,0 +1,103 @@
+import {
+  UNITS_PER_DEGREE,
+  distanceBetween,
+  wrapLongitude,
+  type LatLng,
+  type Ping,
+  type TimedPoint,
+} from './geo';
+import { STAY } from './thresholds';
+
+export interface Stay extends LatLng {
+  from: number;
+  to: number;
+}
+
+/** Where the route has got to, and its length up to there. */
+interface Tip extends LatLng {
+  m: number;
+}
+
+/** Pings around a running centre. Once they span long enough they are a stay, and count as that one point. */
+interface Cluster extends Stay {
+  count: number;
+  /** The route as it was before the first of them. */
+  entry: Tip | null;
+}
+
+export interface Track {
+  tip: Tip | null;
+  here: Cluster | null;
+  /** The cluster that was just left, while coming back to it would be forgiven. */
+  left: (Cluster & { surely?: true }) | null;
+}
+
+export interface TrackListener {
+  pass(point: TimedPoint): void;
+  /** The stay replaces everything reported since its `from`, and is reported again as it grows. */
+  stay(stay: Stay): void;
+}
+
+export function startTrack(): Track {
+  return { tip: null, here: null, left: null };
+}
+
+export function extendTrack(track: Track, ping: Ping, listener?: TrackListener): void {
+  const here = clusterFor(track, ping);
+  track.here = here;
+  if (here.to - here.from >= STAY.shortestMs) {
+    track.left = null;
+    track.tip = advance(here.entry, here);
+    listener?.stay(here);
+  } else {
+    track.tip = advance(track.tip, ping);
+    listener?.pass(ping);
+  }
+}
+
+function advance(tip: Tip | null, to: LatLng): Tip {
+  return { lat: to.lat, lng: to.lng, m: tip ? tip.m + distanceBetween(tip, to) : 0 };
+}
+
+function clusterFor(track: Track, ping: Ping): Cluster {
+  const { here, left } = track;
+  if (left) {
+    const metres = distanceBetween(left, ping);
+    track.left = stillOpen(left, ping, metres);
+    if (track.left && metres <= STAY.radiusM) {
+      track.left = null;
+      const { lat, lng, from, to, count, entry } = left;
+      return join({ lat, lng, from, to, count, entry }, ping);
+    }
+  }
+  if (here) {
+    const metres = distanceBetween(here, ping);
+    if (metres <= STAY.radiusM) return join(here, ping);
+    track.left ??= stillOpen(here, ping, metres);
+  }
+  return { lat: ping.lat, lng: ping.lng, from: ping.t, to: ping.t, count: 1, entry: track.tip };
+}
+
+/**
+ * The cluster, if a return to it would still be forgiven. While every ping is within its own accuracy of
+ * the cluster, the person may never have left. Otherwise only a short excursion from a longer halt is
+ * forgiven, so that laps on foot are not taken for one.
+ */
+function stillOpen(left: NonNullable<Track['left']>, ping: Ping, metres: number): Track['left'] {
+  if (!left.surely && metres <= STAY.radiusM + (ping.accuracyM ?? 0)) return left;
+  if (ping.t - left.to > STAY.excursionMs || left.to - left.from < STAY.excursionMs) return null;
+  return { ...left, surely: true };
+}
+
+function join(cluster: Cluster, ping: Ping): Cluster {
+  cluster.count += 1;
+  cluster.to = ping.t;
+  cluster.lat = rounded(cluster.lat + (ping.lat - cluster.lat) / cluster.count);
+  cluster.lng = rounded(wrapLongitude(cluster.lng + wrapLongitude(ping.lng - cluster.lng) / cluster.count));
+  return cluster;
+}
+
+/** Short decimals keep the checkpoint small; adding 0 turns -0, which JSON cannot hold, into 0. */
+function rounded(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE + 0;
+}
