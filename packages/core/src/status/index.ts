@@ -1,0 +1,2 @@
+export * from './live-status';
+export * from './schedule';

@@ -1,0 +1,29 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
+
+/** Text without case, accents or repeated spaces, for searching and sorting. */
+export const foldText = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđıς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Employee codes that differ only in case are the same code. */
+export const foldCode = (code: string) => code.trim().normalize('NFC').toLowerCase();
+
+/** Kilometres without the unit. Rounded as a whole number, so that 1,005 m is "1.01" on every screen. */
+export const formatKm = (metres: number, decimals: 1 | 2) =>
+  (Math.round(metres / 10 ** (3 - decimals)) / 10 ** decimals).toFixed(decimals);

@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './local-time';
+export * from './units';
+export * from './zone-offset';
