@@ -34,7 +34,7 @@ export function isUnexplained(hop: Hop, pace: number): boolean {
 export function isImplausible(hop: Hop, pace: number): boolean {
   if (isTooFast(hop, pace)) return true;
   if (hop.ms > WRONG_FIX.silenceMs || !isUnexplained(hop, pace)) return false;
-  return isOnFoot(hop) || hop.mps > fastestDrive(hop.ms);
+  return isOnFoot(hop) || hop.mps > fastestDrive(hop.ms, pace);
 }
 
 function isOnFoot({ from, to, ms }: Hop): boolean {
@@ -44,7 +44,8 @@ function isOnFoot({ from, to, ms }: Hop): boolean {
   return witness >= SPEED.knownFromMps && faster <= SPEED.onFootMps;
 }
 
-/** The average speed of a car that speeds up for half of the time and brakes for the rest. */
-function fastestDrive(ms: number): number {
-  return Math.min(SPEED.carMps, (SPEED.carAccelerationMps2 * (ms / 1000)) / 4);
+/** The best average speed of a car. From a standstill it speeds up for half of the time and brakes for the rest. */
+function fastestDrive(ms: number, pace: number): number {
+  const rolling = pace > SPEED.onFootMps ? pace : 0;
+  return Math.min(SPEED.carMps, rolling + (SPEED.carAccelerationMps2 * (ms / 1000)) / 4);
 }

@@ -16,7 +16,7 @@ export const SPEED = {
   onFootMps: 2.5,
   /** The most that a car averages from standstill to standstill, and how briskly it gets there. */
   carMps: 30,
-  carAccelerationMps2: 1.5,
+  carAccelerationMps2: 2,
 };
 
 export const WRONG_FIX = {
