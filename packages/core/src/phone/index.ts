@@ -1,0 +1,87 @@
+// The full metadata: with the smaller sets, a number that lost its + often passes as a national one.
+import {
+  getExampleNumber,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
+
+/** `extension` is what followed the number, which E.164 has no room for. */
+export type PhoneReading = { ok: true; phone: string; extension?: string } | { ok: false; reason: string };
+
+const EXPONENT_FORM = /^\+?\d([.,]\d+)?e\+?\d+$/i;
+const EXIT_CODE = /^(00|011)/;
+// Fewer digits than this are more often a mistyped national number than a foreign one.
+const FOREIGN_DIGITS = 11;
+
+const parse = (text: string, defaultCountry?: CountryCode) =>
+  parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+
+const accept = ({ number, ext }: PhoneNumber): PhoneReading =>
+  ext ? { ok: true, phone: number, extension: ext } : { ok: true, phone: number };
+
+const refuse = (reason: string): PhoneReading => ({ ok: false, reason });
+
+/** Drops what contact apps and spreadsheets add: direction marks, "tel:", a ".0". */
+const tidy = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .replace(/^tel:\s*/i, '')
+    .replace(/^\(\s*\+/, '+(')
+    .replace(/^(\d+)[.,]00?$/, '$1');
+
+/** The valid number that the text would be with a + in front, or in place of its 00 or 011. */
+function readAsInternational(text: string, national: PhoneNumber | undefined) {
+  const number = parse(`+${text.replace(EXIT_CODE, '')}`);
+  if (!number?.isValid() || text.startsWith('(')) return undefined;
+  const likely =
+    EXIT_CODE.test(text) ||
+    number.number.length > FOREIGN_DIGITS ||
+    (number.countryCallingCode === national?.countryCallingCode && !national.isValid());
+  return likely ? number : undefined;
+}
+
+/** Ranges newer than the metadata are in use too, so the country's usual length is enough. */
+const hasUsualLength = ({ nationalNumber }: PhoneNumber, country: CountryCode) =>
+  !nationalNumber.startsWith('0') &&
+  nationalNumber.length === getExampleNumber(country, mobileExamples)?.nationalNumber.length;
+
+/** Reads a number as people type it. `country`, such as "GB", is assumed where it names none. */
+export function toE164(typed: string, country?: string | null): PhoneReading {
+  const text = tidy(typed);
+  if (!text) return refuse('Enter a phone number.');
+  if (EXPONENT_FORM.test(text)) {
+    return refuse(
+      "The spreadsheet's number format dropped digits. Format the column as Text and type them again.",
+    );
+  }
+  if (text.startsWith('+')) {
+    const number = parse(text);
+    return number?.isPossible() ? accept(number) : refuse('Check the country code and the number of digits.');
+  }
+
+  const home = country && isSupportedCountry(country) ? country : undefined;
+  const national = home && parse(text, home);
+  if (national?.isValid() && text.startsWith('0')) return accept(national);
+
+  const international = readAsInternational(text, national);
+  if (national?.isValid()) {
+    if (!international || national.getType()?.includes('MOBILE')) return accept(national);
+    if (international.countryCallingCode === national.countryCallingCode) return accept(international);
+    return refuse(`This could be ${national.number} or ${international.number}. Write it with its +.`);
+  }
+  if (international) return accept(international);
+  if (home && national && hasUsualLength(national, home)) return accept(national);
+  return refuse(
+    home
+      ? `This is not a phone number in ${home}. Check the digits, or start with + and the country code.`
+      : 'Start with + and the country code, such as +44 20 7946 0018.',
+  );
+}
+
+/** "+442079460018" as "+44 20 7946 0018". */
+export const formatPhone = (phone: string) => parse(phone)?.formatInternational() ?? phone;
