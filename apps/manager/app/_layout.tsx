@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSession } from '@/api';
+import { ApiProvider } from '@/api/api-provider';
 import { Overlays } from '@/components/overlays';
-import { ScreenBannerContext } from '@/components/screen-banner';
 import { ThemeProvider } from '@/theme';
 import { useAppFonts } from '@/theme/use-app-fonts';
 
@@ -10,18 +11,26 @@ export { ErrorBoundary } from '@/components/error-boundary';
 export default function RootLayout() {
   const fontsReady = useAppFonts();
   // The splash screen stays up until the navigator has mounted.
-  if (!fontsReady) return null;
   return (
     <GestureHandlerRootView>
-      <ThemeProvider choice="system">
-        <ScreenBannerContext value={null}>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="(app)" />
-            <Stack.Screen name="(welcome)" />
-          </Stack>
-        </ScreenBannerContext>
-        <Overlays />
-      </ThemeProvider>
+      <ApiProvider>{fontsReady && <Navigator />}</ApiProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function Navigator() {
+  const session = useSession();
+  return (
+    <ThemeProvider choice={session?.member.theme ?? 'system'}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={session !== null}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={session === null}>
+          <Stack.Screen name="(welcome)" />
+        </Stack.Protected>
+      </Stack>
+      <Overlays />
+    </ThemeProvider>
   );
 }

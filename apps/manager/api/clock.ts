@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { createStore } from './store';
+
+/** How far the server's clock is ahead of this device's. */
+const offset = createStore(0);
+
+/** Epoch milliseconds by the server's clock, so that a wrong clock here changes no "last seen". */
+export const serverNow = () => Date.now() + offset.get();
+
+export function syncClock(serverTime: string) {
+  const next = Date.parse(serverTime) - Date.now();
+  if (Number.isFinite(next)) offset.set(next);
+}
+
+/** Calls the listener at each interval, and whenever the server tells the time. */
+export function followClock(intervalMs: number, listener: () => void): () => void {
+  const timer = setInterval(listener, intervalMs);
+  const unsubscribe = offset.subscribe(listener);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+export function useNow(intervalMs: number): number {
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => followClock(intervalMs, () => setNow(serverNow())), [intervalMs]);
+  return now;
+}

@@ -1,0 +1,37 @@
+import { errorSchema } from '@field-team-tracker/core/contract';
+import type { AxiosError } from 'axios';
+import { t } from '@/i18n';
+
+/** What a proxy answers for a server that is down, and the server for a database that is. */
+const UNAVAILABLE = [502, 503, 504];
+
+/** Every failed call throws this. Its message can be shown as it is. */
+export class ApiError extends Error {
+  constructor(
+    message: string,
+    /** Null when no answer came. */
+    readonly status: number | null,
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+
+  get unreachable() {
+    return this.status === null || UNAVAILABLE.includes(this.status);
+  }
+
+  /** The same call may yet succeed. */
+  get temporary() {
+    return this.status === null || this.status >= 500 || this.status === 408 || this.status === 429;
+  }
+}
+
+export function toApiError({ response }: AxiosError): ApiError {
+  if (!response) return new ApiError(t('connection.errors.needed'), null);
+  const body = errorSchema.safeParse(response.data).data;
+  const fallback = UNAVAILABLE.includes(response.status) ? 'needed' : 'unexpected';
+  return new ApiError(body?.message ?? t(`connection.errors.${fallback}`), response.status, body?.fields);
+}
+
+export const messageOf = (error: unknown): string =>
+  error instanceof ApiError ? error.message : t('connection.errors.unexpected');

@@ -1,0 +1,2 @@
+import './api/zod-config';
+import 'expo-router/entry';
