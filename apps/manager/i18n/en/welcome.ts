@@ -1,1 +1,69 @@
-export const welcome = {} as const;
+export const welcome = {
+  tagline: 'Know how your field team’s day is going, without calling round.',
+  points: {
+    live: {
+      title: 'Who is working now',
+      text: 'Moving, stationary or offline, and when each was last seen.',
+    },
+    route: { title: 'Where the day went', text: 'Routes, hours and distance, ready for payroll.' },
+    visits: {
+      title: 'Which visits were real',
+      text: 'Checked against the customer’s location and the time spent.',
+    },
+  },
+  promise: 'No ads. No data sold. This app never asks for your location.',
+  version: 'Version {{version}}',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{length}} characters.',
+  yourName: 'Your name',
+  timeZone: 'Time zone',
+  expired: 'Your session has ended. Sign in again to carry on; any unsent edits are kept for you.',
+  signIn: {
+    title: 'Sign in',
+    subline: 'For owners and managers.',
+    forgot: 'Forgot password?',
+  },
+  create: {
+    title: 'Create company',
+    subline: 'You’ll be its owner. Add your team next.',
+    companyName: 'Company name',
+    timeZoneHint: 'Work days and reports follow this zone.',
+  },
+  join: {
+    link: 'Join with an invite code',
+    title: 'Join a company',
+    subline: 'Enter the code that the company’s owner gave you.',
+    code: 'Invite code',
+    submit: 'Join',
+  },
+  forgot: {
+    title: 'Forgot password',
+    subline: 'We’ll email you a link to choose a new one.',
+    submit: 'Send link',
+    sentTitle: 'Check your email',
+    sent: 'If {{email}} has an account, a link is on its way. It works once.',
+    noMailTitle: 'Ask for a reset link',
+    noMail:
+      'This server doesn’t send email. Ask the person who runs it for a link; they make one with the reset-link command.',
+    back: 'Back to sign in',
+  },
+  reset: {
+    title: 'Choose a new password',
+    subline: 'You’ll be signed out on every device.',
+    newPassword: 'New password',
+    submit: 'Save password',
+    done: 'Password changed. Sign in with the new one.',
+    incomplete: 'This link is incomplete. Open the whole link again, or ask for a new one.',
+    askAgain: 'Ask for a new link',
+  },
+  server: {
+    title: 'Server address',
+    subline: 'Your company’s data lives on its own server. Ask whoever runs it for the address.',
+    address: 'Address',
+    example: 'team.example.com',
+    submit: 'Connect',
+    choose: 'Connect to your server',
+    current: 'Server: {{host}}',
+  },
+} as const;

@@ -20,6 +20,10 @@ const OLDER_NAMES: Record<string, string> = {
 
 const portableName = (zone: string) => OLDER_NAMES[zone] ?? zone;
 
+/** Today's name for a zone that a device reports by an older one. */
+export const currentZoneName = (zone: string) =>
+  Object.keys(OLDER_NAMES).find((name) => OLDER_NAMES[name] === zone) ?? zone;
+
 export function isTimeZone(zone: string): boolean {
   // Newer engines also take "+05:30", which would never follow a clock change.
   if (!/^[A-Z][\w+/-]{1,63}$/.test(zone)) return false;

@@ -1,0 +1,1 @@
+export { CreateCompanyScreen as default } from '@/features/welcome/create-company-screen';
