@@ -10,7 +10,7 @@ const require = createRequire(app);
 const brand = require('./theme/brand.json');
 const colors = require('./theme/markers.json');
 
-/** Keep equal to the list in platform/map/marker-images.ts. */
+/** Keep equal to the list in platform/map/native/marker-images.ts. */
 const NUMBERED_STOPS = 30;
 /** Google Maps draws an image pixel for pixel: this is 28 dp on the commonest screens. */
 const MARKER_PIXELS = 80;

@@ -30,6 +30,8 @@ const lightColors = {
   onDanger: '#FFFFFF',
   switchThumb: '#FFFFFF',
   skeleton: '#E8E8E8',
+  mapGround: '#EDF2F6',
+  mapGrid: '#CBD7E1',
   scrim: 'rgba(0, 0, 0, 0.45)',
   shadow: 'rgba(0, 0, 0, 0.1)',
 };
@@ -76,6 +78,8 @@ export const darkPalette: Palette = {
     onDanger: '#121212',
     switchThumb: '#FFFFFF',
     skeleton: '#333333',
+    mapGround: '#182120',
+    mapGrid: '#30403E',
     scrim: 'rgba(0, 0, 0, 0.65)',
     shadow: 'rgba(0, 0, 0, 0.3)',
   },

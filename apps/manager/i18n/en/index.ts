@@ -15,6 +15,7 @@ import { more } from './more';
 import { notes } from './notes';
 import { privacy } from './privacy';
 import { team } from './team';
+import { units } from './units';
 import { visits } from './visits';
 import { welcome } from './welcome';
 
@@ -36,6 +37,7 @@ export const en = {
   notes,
   privacy,
   team,
+  units,
   visits,
   welcome,
 } as const;

@@ -1,1 +1,8 @@
-export const map = {} as const;
+export const map = {
+  unavailable: 'The map can’t be shown on this device.',
+  focus: 'Selected place',
+  showAll: 'Show everything',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  pinPicker: 'Map. Drag it to put the place under the pin.',
+} as const;

@@ -1,0 +1,3 @@
+export { LeafletMap as MapEngine } from './web/leaflet-map';
+
+export const canShowMap = () => true;
