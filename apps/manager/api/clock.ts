@@ -4,8 +4,10 @@ import { createStore } from './store';
 /** How far the server's clock is ahead of this device's. */
 const offset = createStore(0);
 
+export const toServerTime = (deviceTime: number) => deviceTime + offset.get();
+
 /** Epoch milliseconds by the server's clock, so that a wrong clock here changes no "last seen". */
-export const serverNow = () => Date.now() + offset.get();
+export const serverNow = () => toServerTime(Date.now());
 
 export function syncClock(serverTime: string) {
   const next = Date.parse(serverTime) - Date.now();

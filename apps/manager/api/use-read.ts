@@ -7,6 +7,7 @@ import { ApiError } from './errors';
 import { http } from './http';
 import { joinPages } from './pages';
 import { reads, type PagedRead, type Params, type Read, type ReadKey } from './reads';
+import { useReportAge } from './screen-age';
 import { useSessionStatus } from './use-session';
 
 interface ReadOptions {
@@ -43,6 +44,7 @@ function useResult<Data>(
   answer: Data | undefined,
 ): ReadResult<Data> {
   const { error, fetchStatus, dataUpdatedAt, isPlaceholderData, refetch } = query;
+  useReportAge(queryKey[0], dataUpdatedAt);
   const edits = usePendingEdits();
   const key = JSON.stringify(queryKey);
   const data = useMemo(() => withEdits<Data>(JSON.parse(key), answer, edits), [key, answer, edits]);

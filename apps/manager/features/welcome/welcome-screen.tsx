@@ -38,7 +38,7 @@ export function WelcomeScreen() {
       <Text variant="meta" align="center">
         {t('welcome.promise')}
         {'\n'}
-        {t('welcome.version', { version: Constants.expoConfig?.version })}
+        {t('welcome.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Screen>
   );

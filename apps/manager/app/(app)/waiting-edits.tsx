@@ -1,0 +1,1 @@
+export { WaitingEditsScreen as default } from '@/features/connection/waiting-edits-screen';
