@@ -1,9 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import type { Session } from '@field-team-tracker/core/contract';
+import type { Page } from '@playwright/test';
 
-export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
-  await page.goto('/app/sign-in');
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await expect(page).not.toHaveURL(/sign-in/);
+/** Leaves a session where the app keeps one, as signing in does. Signing out removes it for good. */
+export async function signIn(page: Page, { token, member, company }: Session) {
+  await page.goto('/health');
+  await page.evaluate(
+    (entries) => Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value)),
+    { 'session-token': token, 'session.v1': JSON.stringify({ member, company }) },
+  );
 }
