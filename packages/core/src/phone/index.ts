@@ -11,6 +11,9 @@ import mobileExamples from 'libphonenumber-js/mobile/examples';
 /** `extension` is what followed the number, which E.164 has no room for. */
 export type PhoneReading = { ok: true; phone: string; extension?: string } | { ok: false; reason: string };
 
+export const DIGITS_DROPPED =
+  "The spreadsheet's number format dropped digits. Format the column as Text and type them again.";
+
 const EXPONENT_FORM = /^\+?\d([.,]\d+)?e\+?\d+$/i;
 const EXIT_CODE = /^(00|011)/;
 // Fewer digits than this are more often a mistyped national number than a foreign one.
@@ -54,11 +57,7 @@ const hasUsualLength = ({ nationalNumber }: PhoneNumber, country: CountryCode) =
 export function toE164(typed: string, country?: string | null): PhoneReading {
   const text = tidy(typed);
   if (!text) return refuse('Enter a phone number.');
-  if (EXPONENT_FORM.test(text)) {
-    return refuse(
-      "The spreadsheet's number format dropped digits. Format the column as Text and type them again.",
-    );
-  }
+  if (EXPONENT_FORM.test(text)) return refuse(DIGITS_DROPPED);
   if (text.startsWith('+')) {
     const number = parse(text);
     return number?.isPossible() ? accept(number) : refuse('Check the country code and the number of digits.');
@@ -66,7 +65,7 @@ export function toE164(typed: string, country?: string | null): PhoneReading {
 
   const home = country && isSupportedCountry(country) ? country : undefined;
   const national = home && parse(text, home);
-  if (national?.isValid() && text.startsWith('0')) return accept(national);
+  if (national?.isValid() && /^0(?!0)/.test(text)) return accept(national);
 
   const international = readAsInternational(text, national);
   if (national?.isValid()) {

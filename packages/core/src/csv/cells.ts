@@ -1,0 +1,71 @@
+import type { z } from 'zod';
+import { phoneSchema, type ImportField } from '../contract';
+import { toE164 } from '../phone';
+import { CellProblem, quoted } from './errors';
+import type { SheetRow } from './sheet';
+
+const FIELD_LABELS: Record<ImportField, string> = {
+  name: 'Name',
+  phone: 'Phone',
+  address: 'Address',
+  tag: 'Tag',
+  assignee_code: 'Assignee code',
+  follow_up: 'Follow-up',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  code: 'Code',
+};
+
+type CellRule<Value> = (text: string) => Value | CellProblem;
+
+/** Holds a cell to the rule that the API has for the same field. */
+export function bySchema<Value>(schema: z.ZodType<Value>, value: unknown): Value | CellProblem {
+  const { success, data, error } = schema.safeParse(value);
+  return success ? data : new CellProblem(error.issues[0]?.message ?? error.message);
+}
+
+/** Reads one row's cells, and keeps every problem so that the row needs mending only once. */
+export class RowReader {
+  readonly problems: string[] = [];
+  readonly warnings: string[] = [];
+
+  constructor(readonly source: SheetRow) {}
+
+  required<Value>(field: ImportField, rule: CellRule<Value>): Value | null {
+    const text = this.source.cell(field);
+    const value = text ? rule(text) : new CellProblem('');
+    if (!(value instanceof CellProblem)) return value;
+    const label = FIELD_LABELS[field];
+    this.problems.push(text ? `${label} ${quoted(text)}: ${value.reason}` : `${label} is missing.`);
+    return null;
+  }
+
+  optional<Value>(field: ImportField, rule: CellRule<Value>): Value | null {
+    return this.has(field) ? this.required(field, rule) : null;
+  }
+
+  has(field: ImportField) {
+    return this.source.cell(field) !== '';
+  }
+}
+
+export const phoneRule = (reader: RowReader, country?: string) => (text: string) => {
+  const reading = toE164(text, country);
+  if (!reading.ok) return new CellProblem(reading.reason);
+  if (reading.extension) reader.warnings.push(`The phone's extension ${reading.extension} is left out.`);
+  return bySchema(phoneSchema, reading.phone);
+};
+
+/** Decimal degrees with a point or a comma, and a sign or one of two compass letters, as in "NS". */
+export const degreesRule = (schema: z.ZodType<number>, compass: 'NS' | 'EW') => {
+  const form = new RegExp(
+    `^(?:([+\\-−–]?)(\\d+(?:[.,]\\d+)?(?:E[+-]?\\d+)?)°?|(\\d+(?:[.,]\\d+)?) ?°? ?([${compass}]))$`,
+  );
+  return (text: string) => {
+    const [, sign, signed, lettered, letter] = form.exec(text.normalize('NFKC').toUpperCase()) ?? [];
+    const digits = signed ?? lettered;
+    if (!digits) return new CellProblem('Write it in decimal degrees, such as 51.5072.');
+    const negative = (sign && sign !== '+') || letter === compass[1];
+    return bySchema(schema, Number(digits.replace(',', '.')) * (negative ? -1 : 1));
+  };
+};

@@ -1,0 +1,6 @@
+export { readCustomers, reviewCustomers, type CustomerValues } from './customers';
+export { TOO_MANY_BYTES } from './decode';
+export { summarise, type Draft } from './draft';
+export { readEmployees, reviewEmployees } from './employees';
+export { CsvError } from './errors';
+export type { ImportOptions } from './sheet';
