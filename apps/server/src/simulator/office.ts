@@ -10,7 +10,7 @@ import type {
   Registration,
   Session,
 } from '@field-team-tracker/core/contract';
-import { connect } from './http';
+import { connect } from './call';
 import { pairPhone } from './phone';
 
 /** A signed-in member: the calls that set a company up. `call` reaches every other route. */

@@ -10,7 +10,7 @@ import {
 } from '@field-team-tracker/core/contract';
 import { toIso, toIsoOrNull } from '@field-team-tracker/core/time';
 import { randomUUID } from 'node:crypto';
-import { connect } from './http';
+import { connect } from './call';
 
 // Times are epoch milliseconds here, and become ISO text on the way out.
 export type PhonePing = Omit<ReportedPing, 't'> & { t: number };
