@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { phoneSchema, type ImportField } from '../contract';
+import { readDegrees } from '../coordinates';
 import { toE164 } from '../phone';
 import { CellProblem, quoted } from './errors';
 import type { SheetRow } from './sheet';
@@ -56,16 +57,9 @@ export const phoneRule = (reader: RowReader, country?: string) => (text: string)
   return bySchema(phoneSchema, reading.phone);
 };
 
-/** Decimal degrees with a point or a comma, and a sign or one of two compass letters, as in "NS". */
-export const degreesRule = (schema: z.ZodType<number>, compass: 'NS' | 'EW') => {
-  const form = new RegExp(
-    `^(?:([+\\-−–]?)(\\d+(?:[.,]\\d+)?(?:E[+-]?\\d+)?)°?|(\\d+(?:[.,]\\d+)?) ?°? ?([${compass}]))$`,
-  );
-  return (text: string) => {
-    const [, sign, signed, lettered, letter] = form.exec(text.normalize('NFKC').toUpperCase()) ?? [];
-    const digits = signed ?? lettered;
-    if (!digits) return new CellProblem('Write it in decimal degrees, such as 51.5072.');
-    const negative = (sign && sign !== '+') || letter === compass[1];
-    return bySchema(schema, Number(digits.replace(',', '.')) * (negative ? -1 : 1));
-  };
+export const degreesRule = (schema: z.ZodType<number>, compass: 'NS' | 'EW') => (text: string) => {
+  const degrees = readDegrees(text, compass);
+  return degrees === null
+    ? new CellProblem('Write it in decimal degrees, such as 51.5072.')
+    : bySchema(schema, degrees);
 };

@@ -14,7 +14,6 @@ export interface Column {
   key: string;
   /** The cells it reads, which are several for a joined column. */
   indexes: number[];
-  separator: string;
 }
 
 export function fieldCounter(kind: ImportKind, chosen: ChosenColumns): FieldCounter {
@@ -29,12 +28,12 @@ export function fieldCounter(kind: ImportKind, chosen: ChosenColumns): FieldCoun
 }
 
 function joinedColumns(columns: Column[]) {
-  return JOINED_COLUMNS.flatMap(({ key, separator, parts }) => {
+  return JOINED_COLUMNS.flatMap(({ key, parts }) => {
     const found = parts.map((known) => columns.find((column) => known.includes(column.key)));
     const present = found.filter((column) => column !== undefined);
     if (!found[0] || present.length < 2) return [];
     const label = present.map((column) => column.label).join(' + ');
-    return [{ label, key, indexes: present.flatMap((column) => column.indexes), separator }];
+    return [{ label, key, indexes: present.flatMap((column) => column.indexes) }];
   });
 }
 
@@ -45,7 +44,7 @@ export function listColumns(header: string[]): Column[] {
     let label = shortened.replace(/\s+/g, ' ').trim() || `Column ${index + 1}`;
     while (taken.has(label)) label += ` (${index + 1})`;
     taken.add(label);
-    return { label, key: headerKey(text), indexes: [index], separator: '' };
+    return { label, key: headerKey(text), indexes: [index] };
   });
   return [...columns, ...joinedColumns(columns)];
 }

@@ -13,7 +13,6 @@ const keys = (names: string) => names.split(', ').map(headerKey);
 export const JOINED_COLUMNS = [
   {
     key: 'joined-name',
-    separator: ' ',
     parts: [
       keys('first name, given name, forename'),
       keys('middle name'),
@@ -22,7 +21,6 @@ export const JOINED_COLUMNS = [
   },
   {
     key: 'joined-address',
-    separator: ', ',
     parts: [
       keys('address, street, street address, address 1, address line 1'),
       keys('address 2, address line 2'),

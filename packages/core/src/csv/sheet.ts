@@ -39,18 +39,25 @@ export interface Layout {
 /** Takes off what keeps a spreadsheet from reading text as a number or a formula: '=1+1, '007, ="007". */
 const unguard = (cell: string) => cell.replace(/^'(?=[=+\-@\t\n]|[\d ]+$)/, '').replace(/^="([^"]*)"$/, '$1');
 
-function textOf(cells: string[], field: ImportField, { indexes, separator }: Column) {
-  return indexes
-    .flatMap((index) => unguard(cells[index] ?? '').split('\n'))
+const UNTIDY = /[^\S ]|\u200b| {2}|^ |[ ,]$/;
+
+function textOf(cells: string[], field: ImportField, { indexes }: Column) {
+  const hasValue = (line: string) =>
+    line !== '' && (field === 'name' || field === 'code' || !NO_VALUE.test(line));
+  const joined = indexes.map((index) => unguard(cells[index] ?? '')).join('\n');
+  if (!UNTIDY.test(joined)) return hasValue(joined) ? joined : '';
+
+  return joined
+    .split('\n')
     .map((line) =>
       line
         .replace(/[\u200b\ufeff]/g, '')
         .replace(/\s+/g, ' ')
         .trim(),
     )
-    .filter((line) => line && (field === 'name' || field === 'code' || !NO_VALUE.test(line)))
+    .filter(hasValue)
     .map((line) => (field === 'address' ? line.replace(/,$/, '') : line))
-    .join(separator || (field === 'address' ? ', ' : ' '));
+    .join(field === 'address' ? ', ' : ' ');
 }
 
 /** Two stray quotation marks make one valid cell of all the rows between them. */
