@@ -40,5 +40,6 @@ export async function updateSession(change: (session: Session) => Session) {
   const after = before && replaceEqualDeep(before, change(before));
   if (!after || after === before) return;
   sessionState.set({ status: 'signedIn', latest: after });
-  await writeProfile(after);
+  // The server has the change; a full disk costs only the offline copy.
+  await writeProfile(after).catch(() => undefined);
 }

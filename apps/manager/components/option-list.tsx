@@ -1,3 +1,4 @@
+import { foldText } from '@field-team-tracker/core/text';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -25,12 +26,6 @@ interface OptionListProps<Value extends string> {
 /** A long list is searchable and virtualised, and needs a tall sheet. */
 export const isLongList = (options: readonly Option[]) => options.length > 8;
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 export function OptionList<Value extends string>({
   options,
   chosen,
@@ -45,7 +40,7 @@ export function OptionList<Value extends string>({
   const indexed = useMemo(
     () =>
       options
-        .map((option) => ({ option, text: fold(`${option.label} ${option.detail ?? ''}`) }))
+        .map((option) => ({ option, text: foldText(`${option.label} ${option.detail ?? ''}`) }))
         .sort(
           (a, b) => Number(chosenAtOpening.has(b.option.value)) - Number(chosenAtOpening.has(a.option.value)),
         ),
@@ -86,7 +81,7 @@ export function OptionList<Value extends string>({
     );
   }
 
-  const words = fold(search).split(/\s+/);
+  const words = foldText(search).split(/\s+/);
   return (
     <>
       <SearchBox value={search} onChangeText={setSearch} placeholder={t('common.search')} />

@@ -58,6 +58,6 @@ function OfflineStrip() {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+  banner: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.sm },
   link: { minHeight: size.touch, justifyContent: 'center' },
 });

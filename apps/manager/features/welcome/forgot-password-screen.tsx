@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { http, useServerInfo, useSubmit } from '@/api';
-import { EmptyState, FormTextField, QueryView, Screen } from '@/components';
+import { EmptyState, FormTextField, Screen } from '@/components';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { emailField, thenSubmit } from './field-props';
@@ -13,7 +13,7 @@ import { WelcomeForm } from './welcome-form';
 export function ForgotPasswordScreen() {
   const { t } = useTranslation();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const serverInfo = useServerInfo();
+  const noMail = useServerInfo().data?.mailEnabled === false;
   const [sentTo, setSentTo] = useState<string>();
   const form = useForm({ resolver: zodResolver(forgottenPasswordSchema), defaultValues: { email } });
   const submission = useSubmit(form, async (values) => {
@@ -22,7 +22,7 @@ export function ForgotPasswordScreen() {
   });
   const title = t('welcome.forgot.title');
 
-  if (serverInfo.data?.mailEnabled && !sentTo) {
+  if (!noMail && !sentTo) {
     return (
       <WelcomeForm
         title={title}
@@ -43,25 +43,21 @@ export function ForgotPasswordScreen() {
   const action = { label: t('welcome.forgot.back'), onPress: () => router.dismissTo(routes.signIn()) };
   return (
     <Screen header="none" title={title}>
-      <QueryView query={serverInfo}>
-        {() =>
-          sentTo ? (
-            <EmptyState
-              icon="mail-outline"
-              title={t('welcome.forgot.sentTitle')}
-              message={t('welcome.forgot.sent', { email: sentTo })}
-              action={action}
-            />
-          ) : (
-            <EmptyState
-              icon="key-outline"
-              title={t('welcome.forgot.noMailTitle')}
-              message={t('welcome.forgot.noMail')}
-              action={action}
-            />
-          )
-        }
-      </QueryView>
+      {noMail ? (
+        <EmptyState
+          icon="key-outline"
+          title={t('welcome.forgot.noMailTitle')}
+          message={t('welcome.forgot.noMail')}
+          action={action}
+        />
+      ) : (
+        <EmptyState
+          icon="mail-outline"
+          title={t('welcome.forgot.sentTitle')}
+          message={t('welcome.forgot.sent', { email: sentTo ?? '' })}
+          action={action}
+        />
+      )}
     </Screen>
   );
 }

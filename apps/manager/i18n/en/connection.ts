@@ -1,5 +1,5 @@
 export const connection = {
-  queued: 'Saved on this device. It will be sent when you’re back online.',
+  queued: 'Saved on this device. It will be sent when the server can be reached.',
   banner: {
     offline: 'Offline',
     lastUpdated: 'Offline — last updated {{time}}',
