@@ -1,0 +1,1 @@
+export { DayMapScreen as default } from '@/features/day/day-map-screen';

@@ -1,0 +1,56 @@
+import type { Day } from '@field-team-tracker/core/contract';
+import { isOffline } from '@field-team-tracker/core/status';
+import { SECOND } from '@field-team-tracker/core/time';
+import { useCompany, useIsOnline, useNow } from '@/api';
+import { IdentityCard, StatusPill } from '@/components';
+import { t } from '@/i18n';
+import { timeOfDay } from './day-times';
+
+const TONES = {
+  not_started: 'warning',
+  moving: 'success',
+  stationary: 'info',
+  offline: 'danger',
+  ended: 'neutral',
+  notEnded: 'warning',
+} as const;
+
+const NO_TIME = '–';
+
+function DayStatus({ day: { live, workDay } }: { day: Day }) {
+  const { offlineMinutes } = useCompany();
+  const online = useIsOnline();
+  const now = useNow(5 * SECOND);
+  // While this device is cut off, silence says nothing about the employee's phone.
+  const wentOffline = live && online && isOffline(Date.parse(live.lastSeenAt), now, offlineMinutes);
+  const settled = !workDay ? 'not_started' : workDay.endAt ? 'ended' : 'notEnded';
+  const status = wentOffline ? 'offline' : (live?.status ?? settled);
+  return (
+    <StatusPill label={t(`day.status.${status}`)} tone={TONES[status]} stale={!online && live !== null} />
+  );
+}
+
+function factsOf(day: Day | undefined) {
+  const workDay = day?.workDay;
+  const fact = (label: 'start' | 'end' | 'lastSeen' | 'countedUntil', at?: string) => ({
+    label: t(`day.identity.${label}`),
+    value: at && workDay ? timeOfDay(at, workDay) : NO_TIME,
+  });
+  const start = fact('start', workDay?.startAt);
+  if (day?.live) return [start, fact('lastSeen', day.live.lastSeenAt)];
+  return [start, fact(workDay && !workDay.endAt ? 'countedUntil' : 'end', workDay?.countedUntil)];
+}
+
+/** Keeps its height while another date loads, so that the stepper under it stays under the thumb. */
+export function DayIdentity({ employee, day }: { employee: Day['employee']; day: Day | undefined }) {
+  const { name, code, phone, active } = employee;
+  return (
+    <IdentityCard
+      name={name}
+      subline={active ? code : t('day.identity.deactivated', { code })}
+      phone={phone}
+      pill={day ? <DayStatus day={day} /> : <StatusPill label={t('common.loading')} tone="neutral" />}
+      facts={factsOf(day)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { WorkDay } from '@field-team-tracker/core/contract';
+import { daysBetween, localDate, localTime, MINUTE, zoneOffset } from '@field-team-tracker/core/time';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from '@/i18n';
+
+type DayInZone = Pick<WorkDay, 'date' | 'timeZone'>;
+
+export const daysAfter = (at: string, { date, timeZone }: DayInZone) =>
+  daysBetween(date, localDate(Date.parse(at), timeZone));
+
+/** "09:05" in the work day's zone, or "06:00 (+1)" after midnight. */
+export function timeOfDay(at: string, workDay: DayInZone): string {
+  const time = localTime(Date.parse(at), workDay.timeZone);
+  const days = daysAfter(at, workDay);
+  return days === 0 ? time : t('day.otherDay', { time, days: days > 0 ? `+${days}` : `−${-days}` });
+}
+
+/** "Wed 6 Jan", with the year when it is not that of `today`. */
+export const dateLabel = (date: string, today: string) =>
+  format(parseISO(`${date}T12:00`), date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+
+/** Names the work day's zone, if this device's clock would have shown other times. */
+export function zoneNote(workDay: WorkDay | null | undefined): string | undefined {
+  if (!workDay) return undefined;
+  const start = new Date(workDay.startAt);
+  if (zoneOffset(start.getTime(), workDay.timeZone) + start.getTimezoneOffset() * MINUTE === 0)
+    return undefined;
+  return t('day.zone', { zone: workDay.timeZone.replaceAll('_', ' ') });
+}
