@@ -46,3 +46,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 40 }),
 }));
+
+// `picker.onChange` is that of the date or time picker that was opened last.
+jest.mock('@react-native-community/datetimepicker', () => {
+  const picker = { onChange: null };
+  const show = ({ onChange }) => void (picker.onChange = onChange);
+  return { __esModule: true, default: show, DateTimePickerAndroid: { open: show }, picker };
+});
