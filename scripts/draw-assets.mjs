@@ -1,9 +1,10 @@
 // Draws every picture that the app ships. Run it after changing a drawing or a brand colour:
-//   CHROMIUM_PATH=/usr/bin/chromium node scripts/draw-assets.mjs
+//   node scripts/draw-assets.mjs
 import { mkdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
+import { findChromium } from './lib/chromium.js';
 
 const app = new URL('../apps/manager/', import.meta.url);
 const require = createRequire(app);
@@ -60,7 +61,7 @@ const pictures = [
 ];
 
 const font = await readFile(require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'));
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({ viewport: { width: 1100, height: 1100 } });
 await page.addStyleTag({
   content: `@font-face { font-family: Numerals; src: url(data:font/ttf;base64,${font.toString('base64')}) }`,
