@@ -1,0 +1,68 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { IN_MEMORY, SetupError } from '../config';
+
+export const sqliteFileIn = (folder: string) => join(folder, 'field-team-tracker.sqlite');
+
+function openFile(folder: string): Sqlite.Database {
+  try {
+    if (folder !== IN_MEMORY) mkdirSync(folder, { recursive: true, mode: 0o700 });
+    const file = new Sqlite(folder === IN_MEMORY ? IN_MEMORY : sqliteFileIn(folder), { timeout: 10_000 });
+    file.pragma('journal_mode = WAL');
+    // In WAL mode nothing less syncs every commit.
+    file.pragma('synchronous = FULL');
+    file.pragma('foreign_keys = ON');
+    // Erased rows are overwritten, not just unlinked.
+    file.pragma('secure_delete = ON');
+    return file;
+  } catch (error) {
+    throw new SetupError(`Cannot open the database in ${folder}: ${(error as Error).message}.`);
+  }
+}
+
+function reusingStatements(file: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => file.prepare(sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+}
+
+/** Takes the write lock at once. A transaction that asked for it later would fail if another process had it. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** SQLite can change tables inside a transaction, which makes a migration all or nothing. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(folder: string): Dialect {
+  const config = { database: reusingStatements(openFile(folder)) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new LockingDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}
