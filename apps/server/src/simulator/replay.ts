@@ -9,17 +9,12 @@ export interface ReplayOptions {
   end?: boolean;
   /** Stops a live replay early. */
   signal?: AbortSignal;
-  onProgress?: (handled: number) => void;
 }
 
 export const lengthOf = (recording: Ping[]) => (recording.at(-1)?.t ?? 0) - (recording[0]?.t ?? 0);
 
 /** Plays a recording, whose pings are in time order, as one work day of this phone's employee. */
-export async function replay(
-  phone: Phone,
-  recording: Ping[],
-  { live, end, signal, onProgress }: ReplayOptions,
-) {
+export async function replay(phone: Phone, recording: Ping[], { live, end, signal }: ReplayOptions) {
   const startAt = Date.now() - (live ? 0 : lengthOf(recording));
   const shift = startAt - (recording[0]?.t ?? 0);
   const waiting = recording.map((ping) => ({ ...ping, t: ping.t + shift }));
@@ -33,7 +28,6 @@ export async function replay(
     const due = waiting.splice(0, waiting.findLastIndex(({ t }) => t <= Date.now()) + 1);
     receipts.push(await phone.sendPings(due));
     lastAt = due.at(-1)?.t ?? lastAt;
-    onProgress?.(recording.length - waiting.length);
   }
 
   // A repeated start changes nothing, and answers with the day as it now stands.
