@@ -1,7 +1,7 @@
 import { LIMITS } from '../contract';
 import { CsvError } from './errors';
 
-export const TOO_MANY_BYTES = `The file is over ${LIMITS.csvBytes / 1024 ** 2} MB. Split it into smaller files.`;
+const TOO_MANY_BYTES = `The file is over ${LIMITS.csvBytes / 1024 ** 2} MB. Split it into smaller files.`;
 const NOT_UTF8 = 'This is not a UTF-8 CSV file. In your spreadsheet, save it as "CSV UTF-8" and try again.';
 
 export function decode(bytes: Uint8Array) {

@@ -1,5 +1,4 @@
 export { readCustomers, reviewCustomers, type CustomerValues } from './customers';
-export { TOO_MANY_BYTES } from './decode';
 export { summarise, type Draft } from './draft';
 export { readEmployees, reviewEmployees } from './employees';
 export { CsvError } from './errors';

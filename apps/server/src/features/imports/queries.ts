@@ -1,0 +1,15 @@
+import type { ImportKind, ImportResult } from '@field-team-tracker/core/contract';
+import type { CompanyDb } from '../../db/company-db';
+
+export const listEmployeeCodes = (db: CompanyDb) =>
+  db.select('employees').select(['key', 'codeKey']).execute();
+
+export async function findImport(db: CompanyDb, kind: ImportKind, importId: string) {
+  const row = await db
+    .select('imports')
+    .select('result')
+    .where('kind', '=', kind)
+    .where('importId', '=', importId)
+    .executeTakeFirst();
+  return row && (JSON.parse(row.result) as ImportResult);
+}
