@@ -89,7 +89,7 @@ function definitions(postgres: boolean): string {
       tag text not null, "assigneeKey" bigint, "followUpDate" ${sorted}, "lastVisitAt" bigint,
       unique ("companyKey", key), ${link('assigneeKey', 'employees')}
     );
-    create index "customersByName" on customers ("companyKey", "sortName", key, "searchText");
+    create index "customersByName" on customers ("companyKey", "sortName", key, "searchText", tag);
     create index "customersByAssignee" on customers ("companyKey", "assigneeKey");
     create index "customersByFollowUp" on customers ("companyKey", "followUpDate") where "followUpDate" is not null;
 
