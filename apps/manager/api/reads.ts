@@ -23,6 +23,9 @@ const read = (area: Area, path: string, params: Params = {}) => ({
   ] as const,
 });
 
+/** Of the member and the company, which live in the session and not in the cache. */
+export const SESSION_QUERY_KEY: ReadKey = ['account', '/account', {}];
+
 // Ids come from links too, and must not be able to name another route.
 const part = encodeURIComponent;
 

@@ -1,6 +1,7 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useSyncExternalStore } from 'react';
 import { queryClient, type Area } from './query-client';
+import { SESSION_QUERY_KEY } from './reads';
 import { createStore } from './store';
 
 interface ShownAnswer {
@@ -29,7 +30,7 @@ function ageOf(screen: string | undefined): number | undefined {
   const times = (main.length > 0 ? main : answers).map(({ updatedAt }) => updatedAt);
   return times.length > 0
     ? Math.min(...times)
-    : queryClient.getQueryState(['account'])?.dataUpdatedAt || undefined;
+    : queryClient.getQueryState(SESSION_QUERY_KEY)?.dataUpdatedAt || undefined;
 }
 
 /** When the server gave the oldest thing that this screen shows, by this device's clock. */

@@ -6,6 +6,7 @@ import { followClock, serverNow } from './clock';
 import { usePendingEdits } from './edits/queue-state';
 import { sessionAfter } from './edits/records';
 import { http } from './http';
+import { SESSION_QUERY_KEY } from './reads';
 import { sessionState } from './session-state';
 import { updateSession } from './session-storage';
 import { useStore } from './store';
@@ -44,7 +45,7 @@ export function useToday(): string {
 /** Picks up what was changed elsewhere, such as the member's role or the company's hours. */
 export function useSessionRefresh() {
   useQuery({
-    queryKey: ['account'],
+    queryKey: SESSION_QUERY_KEY,
     enabled: useSessionStatus() === 'signedIn',
     refetchInterval: 5 * MINUTE,
     notifyOnChangeProps: [],

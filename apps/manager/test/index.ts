@@ -19,7 +19,10 @@ export { network } from './network';
 
 export const newCompany = (options = {}) => createCompany(serverUrl, options);
 
-export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+/** Does not wait for the handler, which may itself be waiting on a dialog. */
+export async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 /** Types into fields by their labels: `fill({ Email: 'a@example.com' })`. */
 export async function fill(fields) {

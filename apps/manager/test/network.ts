@@ -10,6 +10,8 @@ let between = null;
 
 async function adapter(request) {
   if (cut) throw noAnswer(request);
+  // As on a phone, where axios drops this header from a call with no body.
+  if (request.data === undefined) request.headers.setContentType(false);
   const pass = () => {
     const body =
       typeof request.data === 'string' && request.data.startsWith('{')

@@ -69,7 +69,7 @@ let lastRun = Promise.resolve();
 /** Sends what waits, one edit at a time, and resolves when no more can be sent for now. */
 export function sendWaitingEdits(): Promise<void> {
   // If storage fails the edits are still in it, and the next run tries again.
-  lastRun = lastRun.then(() => otherTabs.exclude(EDITS_ROOT, sendInOrder)).catch(() => undefined);
+  lastRun = lastRun.then(() => otherTabs.exclude(EDITS_ROOT, sendInOrder)).catch(console.error);
   return lastRun;
 }
 

@@ -17,7 +17,7 @@ export function EditCard({ queued, around }: { queued: QueuedEdit; around: Surro
     const agreed = await confirm({
       title: t('connection.waiting.discardTitle'),
       message: t('connection.waiting.discardMessage'),
-      confirmLabel: t('connection.waiting.discard'),
+      confirmLabel: t('connection.waiting.discardConfirm'),
       destructive: true,
     });
     if (agreed) await discardEdit(queued).catch(showFailure);

@@ -18,6 +18,7 @@ export const connection = {
     madeAt: '{{kind}} · {{time}}',
     discard: 'Discard',
     discardNamed: 'Discard the edit to {{subject}}',
+    discardConfirm: 'Discard edit',
     discardTitle: 'Discard this edit?',
     discardMessage: 'It will be removed from this device and not sent.',
   },
