@@ -33,5 +33,9 @@ export function matchesSearch(search: string) {
   const folded = foldText(search.replace(/[\u202a-\u202e]/g, ''));
   const words = [...new Set(folded.split(/[ ,]/))].filter(Boolean);
   const hasWords = and(words.map((word) => like(`%${literal(word)}%${BEFORE_PHONE}%`)));
-  return PHONE_LIKE.test(folded) ? or([hasWords, hasPhone(folded)]) : hasWords;
+  if (!PHONE_LIKE.test(folded)) return hasWords;
+
+  // Either kind of match holds the longest run of digits, so one test rules out nearly every row.
+  const [longest = ''] = (folded.match(/[1-9]\d*/g) ?? []).sort((a, b) => b.length - a.length);
+  return and([like(`%${longest}%`), or([hasWords, hasPhone(folded)])]);
 }
