@@ -53,3 +53,37 @@ jest.mock('@react-native-community/datetimepicker', () => {
   const show = ({ onChange }) => void (picker.onChange = onChange);
   return { __esModule: true, default: show, DateTimePickerAndroid: { open: show }, picker };
 });
+
+// `tray` is the system's side: the permission, the answer to its prompt, what is showing and the last tap.
+jest.mock('expo-notifications', () => {
+  const listeners = new Set();
+  const tray = {
+    reset: () =>
+      Object.assign(tray, { status: 'undetermined', answer: 'granted', prompts: 0, shown: [], last: null }),
+    tap(request) {
+      tray.last = { notification: { request } };
+      listeners.forEach((listener) => listener(tray.last));
+    },
+  };
+  tray.reset();
+  return {
+    tray,
+    AndroidImportance: { HIGH: 6 },
+    getPermissionsAsync: async () => ({ status: tray.status }),
+    async requestPermissionsAsync() {
+      if (tray.status === 'undetermined')
+        Object.assign(tray, { status: tray.answer, prompts: tray.prompts + 1 });
+      return { status: tray.status };
+    },
+    setNotificationChannelAsync: async () => null,
+    setNotificationHandler: () => undefined,
+    scheduleNotificationAsync: async (request) => void tray.shown.push(request),
+    dismissAllNotificationsAsync: async () => void (tray.shown = []),
+    getLastNotificationResponse: () => tray.last,
+    clearLastNotificationResponse: () => void (tray.last = null),
+    addNotificationResponseReceivedListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  };
+});

@@ -25,8 +25,10 @@ function toNavigationTheme({ scheme, colors }: Theme) {
 
 /** Makes the keyboard, pickers and scroll bars, which the system draws, follow the choice. */
 function applyToSystem(choice: ThemeChoice, theme: Theme) {
-  if (Platform.OS === 'web') document.documentElement.style.colorScheme = theme.scheme;
-  else Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  if (Platform.OS === 'web') {
+    document.documentElement.style.colorScheme = theme.scheme;
+    document.querySelector('meta[name="theme-color"]')?.setAttribute('content', theme.colors.header);
+  } else Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
   void setBackgroundColorAsync(theme.colors.page);
 }
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useSessionRefresh } from '@/api/use-session';
 import { ScreenBannerContext } from '@/components/screen-banner';
+import { AlertHost } from '@/features/alerts/alert-host';
 import { ConnectionBanner } from '@/features/connection/connection-banner';
 
 export { ErrorBoundary } from '@/components/error-boundary';
@@ -15,6 +16,7 @@ export default function SignedInLayout() {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <AlertHost />
     </ScreenBannerContext>
   );
 }

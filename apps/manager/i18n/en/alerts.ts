@@ -1,1 +1,33 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Alerts',
+  whileRunning:
+    'Alerts arrive only while this app is running. No push service is used, so a closed app is not woken.',
+  kindsTitle: 'Tell me when',
+  kinds: {
+    offline: { label: 'Someone goes offline', description: 'At most once a day for each person' },
+    notStarted: { label: 'Someone hasn’t started', description: 'One summary, after the grace period' },
+    followUpsDue: { label: 'Follow-ups are due', description: 'One summary a day' },
+    flaggedNotes: { label: 'A note is flagged', description: 'Each note that needs your reply' },
+  },
+  quiet: {
+    title: 'Quiet hours',
+    explanation: 'Alerts wait until these end, and come then only if they are still true.',
+    enable: 'Keep quiet hours',
+    zone: 'In the company’s zone, {{zone}}',
+    from: 'Quiet from',
+    until: 'Quiet until',
+    sameTimes: 'Choose a time other than the start.',
+    save: 'Save quiet hours',
+  },
+  permission: {
+    unasked: 'Notifications aren’t allowed yet',
+    denied: 'Alerts off in system settings',
+    unavailable: 'Notifications aren’t available here',
+    inAppOnly: 'Alerts show inside the app instead.',
+    inBrowser:
+      'They show inside the app until you allow notifications in the browser’s settings for this site.',
+    allow: 'Allow notifications',
+    openSettings: 'Open settings',
+  },
+  toast: { dismiss: 'Dismiss alert', more: '{{total}} more', dismissAll: 'Dismiss all' },
+} as const;

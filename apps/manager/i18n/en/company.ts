@@ -1,1 +1,43 @@
-export const company = {} as const;
+export const company = {
+  settings: {
+    title: 'Company settings',
+    details: 'Details',
+    name: 'Company name',
+    timeZoneHint: 'Times and reports follow this zone. Days already worked keep the zone they started in.',
+    attention: 'When someone needs attention',
+    visits: 'When a visit is verified',
+    visitsExplanation: 'Changes apply to new visits. Past ones keep their verdict.',
+    minutes: 'min',
+    metres: 'm',
+    hint: '{{explanation}} From {{min}} to {{max}}.',
+    graceMinutes: {
+      label: 'Grace period',
+      explanation: 'How long after the start time a person counts as not started.',
+    },
+    offlineMinutes: {
+      label: 'Offline after',
+      explanation: 'How long a working phone may be silent before it counts as offline.',
+    },
+    visitRadiusM: { label: 'Visit radius', explanation: 'How close to the customer a person must come.' },
+    minVisitMinutes: { label: 'Minimum visit', explanation: 'How long a visit must last.' },
+    lowOffline:
+      'A phone at rest reports every {{minutes}} minutes. Set this low, it will show people as offline while they are simply with a customer.',
+  },
+  days: {
+    title: 'Working days',
+    days: 'Days',
+    daysExplanation: 'People are expected to start on these days.',
+    noDays: 'With no working day, nobody is ever listed as not started.',
+    hours: 'Hours',
+    hoursExplanation: 'In the company’s zone, {{zone}}.',
+    start: 'Day starts',
+    end: 'Day ends',
+    overnight: 'Night shift: the day ends at {{time}} on the next date.',
+    roundTheClock: 'The day lasts 24 hours, until {{time}} on the next date.',
+    holidays: 'Holidays',
+    holidaysExplanation: 'Nobody is listed as not started on these dates.',
+    newHoliday: 'New holiday',
+    addHoliday: 'Add holiday',
+    removeHoliday: 'Remove {{date}}',
+  },
+} as const;

@@ -1,7 +1,1 @@
-import { Screen } from '@/components';
-import { useTranslation } from '@/i18n';
-
-export default function MoreRoute() {
-  const { t } = useTranslation();
-  return <Screen root title={t('common.tabs.more')} />;
-}
+export { MoreScreen as default } from '@/features/more/more-screen';

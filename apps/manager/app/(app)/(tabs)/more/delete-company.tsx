@@ -1,0 +1,1 @@
+export { DeleteCompanyScreen as default } from '@/features/account/delete-company-screen';

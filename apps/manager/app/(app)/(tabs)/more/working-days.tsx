@@ -1,0 +1,1 @@
+export { WorkingDaysScreen as default } from '@/features/company/working-days-screen';

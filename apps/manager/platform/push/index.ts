@@ -1,0 +1,3 @@
+export { collectAlerts, emitAlert, localChannel as pushChannel } from './local-channel';
+export { notifications } from './notifications';
+export type { Permission, PushChannel } from './types';
