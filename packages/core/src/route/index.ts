@@ -3,6 +3,7 @@ export { boundsOf, simplifyPath, type Bounds } from './drawing';
 export { addPing, readRoute, startRoute, type RouteFold, type RouteReading } from './fold';
 export {
   METRES_PER_DEGREE,
+  UNITS_PER_DEGREE,
   distanceBetween,
   parallelScale,
   wrapLongitude,

@@ -12,6 +12,6 @@ export const companyRoutes: Routes = (app) => {
   app.patch(
     '/company',
     { config, schema: { body: companyChangesSchema, response: { 200: companySchema } } },
-    ({ member, body }) => changeSettings(member.db, body),
+    ({ member, body }) => changeSettings(member.db, body, Date.now()),
   );
 };

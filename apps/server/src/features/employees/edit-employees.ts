@@ -9,6 +9,7 @@ import {
 import type { CompanyDb } from '../../db/company-db';
 import { toFlag } from '../../db/schema';
 import { invalid, refused } from '../../http/errors';
+import { endOpenDay } from '../companion/end-day';
 import { unpair } from '../companion/pairing';
 import { countEmployees, employeeColumns, findEmployeeByCode, readEmployee } from './queries';
 
@@ -45,7 +46,7 @@ export const changeEmployee = (scope: CompanyDb, id: string, changes: EmployeeCh
       .execute();
     if (employee.active && !changed.active) {
       await unpair(db, key);
-      void now;
+      await endOpenDay(db, key, now);
     }
     return readEmployee(db, key);
   });

@@ -1,0 +1,46 @@
+import { figuresOf, hasEnd, lastOf, withEnd } from '@field-team-tracker/core/attendance';
+import type { WorkDay } from '@field-team-tracker/core/contract';
+import type { CompanyDb } from '../../db/company-db';
+import { invalid } from '../../http/errors';
+import { readWorkDay } from '../attendance/work-days';
+import { reworkDay } from '../day/rework-day';
+import { loadDaysBefore, type StoredDay } from '../day/stored-days';
+import type { DeviceCaller } from './devices';
+
+/** An end that no stretch holds changes nothing, and is not an error, so that a device's queue moves on. */
+export const endDay = ({ db: scope, employeeKey }: DeviceCaller, at: number, now: number): Promise<WorkDay> =>
+  scope.transaction(async (db) => {
+    await db.lock('employees', employeeKey);
+    // One day can end at the very instant when the next starts.
+    const days = await loadDaysBefore(db, employeeKey, at, 2);
+    const repeated = days.find(({ record }) => hasEnd(record, at));
+    const day = repeated ?? days[0];
+    if (!day) throw invalid('at', 'No work day had started by this time.');
+    if (!repeated) await closeStretch(db, day, at, now);
+    return readWorkDay(db, day.key, now);
+  });
+
+/** For an employee who is being deactivated. A day that is already "not ended" earns no more hours by it. */
+export async function endOpenDay(db: CompanyDb, employeeKey: number, now: number): Promise<void> {
+  const [day] = await loadDaysBefore(db, employeeKey, Number.MAX_SAFE_INTEGER);
+  if (!day) return;
+  const { record, progress } = day;
+  const { from, to } = lastOf(record.stretches);
+  if (to !== null) return;
+  const { open, notEnded } = figuresOf(record, progress, now);
+  if (open && !notEnded) await closeStretch(db, day, Math.max(now, from, progress.lastPingAt ?? 0), now);
+  else await reworkDay(db, day, { cutShortAt: now, ...record }, now);
+}
+
+async function closeStretch(db: CompanyDb, day: StoredDay, at: number, now: number): Promise<void> {
+  const record = withEnd(day.record, at);
+  if (!record) return;
+  const nextStart = record.stretches.find(({ from }) => from > at)?.from ?? Number.MAX_SAFE_INTEGER;
+  await db
+    .delete('pings')
+    .where('workDayKey', '=', day.key)
+    .where('t', '>', at)
+    .where('t', '<', nextStart)
+    .execute();
+  await reworkDay(db, day, record, now);
+}

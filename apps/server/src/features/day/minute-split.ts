@@ -1,0 +1,26 @@
+import type { DayFigures, Period } from '@field-team-tracker/core/attendance';
+import type { Day } from '@field-team-tracker/core/contract';
+import { minutesBetween } from '@field-team-tracker/core/time';
+import type { TracedPeriod } from './traced-periods';
+
+type Split = Day['minutes'];
+
+/** Gives each minute of the day to one use, so that the parts add up to its hours. */
+export function splitMinutes(
+  figures: DayFigures,
+  periods: readonly TracedPeriod[],
+  visits: readonly Period[],
+): Split {
+  const uses = new Array<keyof Split>(figures.minutes).fill('break');
+  const minuteOf = (instant: number) => minutesBetween(figures.startAt, instant);
+  for (const period of periods) {
+    const within = (instant: number) => minuteOf(Math.min(Math.max(instant, period.from), period.to));
+    const mark = (use: keyof Split, { from, to }: Period) => uses.fill(use, within(from), within(to));
+    mark(period.route.usable.length > 0 ? 'travelling' : 'gap', period);
+    for (const stop of [...period.route.stays, ...visits]) mark('stopped', stop);
+    for (const row of period.restsAndGaps) if (row.kind === 'gap') mark('gap', row);
+  }
+  const split: Split = { travelling: 0, stopped: 0, gap: 0, break: 0 };
+  for (const use of uses) split[use] += 1;
+  return split;
+}

@@ -1,0 +1,44 @@
+import {
+  advanceProgress,
+  startProgress,
+  type DayPing,
+  type DayRecord,
+} from '@field-team-tracker/core/attendance';
+import type { CompanyDb } from '../../db/company-db';
+import { judgeVisits } from '../visits/judge-visits';
+import { progressRow, recordColumns, type StoredDay } from './stored-days';
+import { loadPings } from './stored-pings';
+
+/** Works the day's progress out afresh from all its pings. */
+export function refold(day: StoredDay, pings: readonly DayPing[]): void {
+  // Pings are stored without the battery's level.
+  day.progress = { ...startProgress(), batteryPct: day.progress.batteryPct };
+  advanceProgress(day.progress, day.record, pings);
+}
+
+export async function saveRecord(
+  db: CompanyDb,
+  day: StoredDay,
+  record: DayRecord,
+  now: number,
+): Promise<void> {
+  day.record = record;
+  await db.update('workDays').set(recordColumns(day, now)).where('key', '=', day.key).execute();
+}
+
+/** Stores the day's new times, and everything that follows from them. */
+export async function reworkDay(
+  db: CompanyDb,
+  day: StoredDay,
+  record: DayRecord,
+  now: number,
+): Promise<void> {
+  await saveRecord(db, day, record, now);
+  refold(day, await loadPings(db, day.key));
+  await db
+    .update('dayProgress')
+    .set(progressRow(day.key, day.progress, now))
+    .where('workDayKey', '=', day.key)
+    .execute();
+  await judgeVisits(db, day);
+}

@@ -1,0 +1,33 @@
+import type { RouteLine } from '@field-team-tracker/core/contract';
+import { simplifyPath, type TimedPoint } from '@field-team-tracker/core/route';
+import { MINUTE } from '@field-team-tracker/core/time';
+import type { TracedPeriod } from './traced-periods';
+
+const MOST_POINTS = 1500;
+
+/** About a metre. */
+const toPair = ({ lat, lng }: TimedPoint): [number, number] => [
+  Math.round(lat * 1e5) / 1e5,
+  Math.round(lng * 1e5) / 1e5,
+];
+
+/** The counted path, cut where it crosses a silence. Nothing is drawn across a break. */
+export function routeLines(periods: readonly TracedPeriod[], offlineMinutes: number): RouteLine[] {
+  const pieces: { kind: RouteLine['kind']; points: TimedPoint[] }[] = [];
+  for (const { route } of periods) {
+    let tracked: TimedPoint[] = [];
+    for (const point of route.path) {
+      const before = tracked.at(-1);
+      const hasMoved = before && (before.lat !== point.lat || before.lng !== point.lng);
+      const crossesSilence = hasMoved && point.t - before.t > offlineMinutes * MINUTE;
+      if (crossesSilence) pieces.push({ kind: 'gap', points: [before, point] });
+      if (crossesSilence || !before) pieces.push({ kind: 'tracked', points: (tracked = []) });
+      tracked.push(point);
+    }
+  }
+  const total = pieces.reduce((sum, { points }) => sum + points.length, 0);
+  return pieces.map(({ kind, points }) => ({
+    kind,
+    points: simplifyPath(points, Math.ceil((MOST_POINTS * points.length) / total)).map(toPair),
+  }));
+}

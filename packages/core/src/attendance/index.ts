@@ -1,0 +1,6 @@
+export * from './corrections';
+export * from './figures';
+export * from './progress';
+export * from './record';
+export * from './sighting';
+export * from './starts-and-ends';

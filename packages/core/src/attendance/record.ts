@@ -1,0 +1,67 @@
+import { DAY } from '../time';
+
+/** From a start to its end, both included. `to` is null until an end is reported. */
+export interface Stretch {
+  from: number;
+  to: number | null;
+}
+
+/** What a work day's figures are worked out from, besides its pings. Plain JSON data. */
+export interface DayRecord {
+  /** One for each start that the device reported, in time order. Never empty. */
+  stretches: Stretch[];
+  /** The company's hours as they stood for this day. Nobody is late on a day off. */
+  lateAfter: number | null;
+  notEndedAfter: number;
+  /** When a later day started or the employee was deactivated: an unended day is over by then. */
+  cutShortAt?: number;
+  correctedStart?: number;
+  /** `through` is the last start at the time. Work that began after it is not cut off. */
+  correctedEnd?: { at: number; through: number };
+}
+
+export const firstOf = (stretches: readonly Stretch[]) => stretches[0] as Stretch;
+export const lastOf = (stretches: readonly Stretch[]) => stretches.at(-1) as Stretch;
+
+/** When a day that nobody ends stops counting up. */
+export const lapsesAt = ({ stretches, cutShortAt = Infinity }: DayRecord) =>
+  Math.min(lastOf(stretches).from + DAY, cutShortAt);
+
+/** The last stretch to have started by this time. */
+export const stretchBefore = ({ stretches }: DayRecord, at: number) =>
+  stretches.findLast(({ from }) => from <= at);
+
+/** Whether the employee had tracking switched on at this time. Corrections do not change that. */
+export function isTracked(record: DayRecord, at: number): boolean {
+  const stretch = stretchBefore(record, at);
+  return stretch !== undefined && at <= (stretch.to ?? lapsesAt(record));
+}
+
+/** The unbroken runs of work that the device reported: a start with no end before it makes no break. */
+export function joined(stretches: readonly Stretch[]): Stretch[] {
+  const runs: Stretch[] = [];
+  for (const { from, to } of stretches) {
+    const run = runs.at(-1);
+    if (!run || (run.to !== null && run.to < from)) runs.push({ from, to });
+    else run.to = to;
+  }
+  return runs;
+}
+
+/** The unbroken runs of work that count, with corrections applied. Only the last can be unended. */
+export function countedRuns({ stretches, correctedStart, correctedEnd }: DayRecord): Stretch[] {
+  const runs = joined(correctedEnd ? endingAt(stretches, correctedEnd) : stretches);
+  if (correctedStart === undefined) return runs;
+  const [first = lastOf(runs), ...rest] = runs.filter(({ to }) => to === null || to > correctedStart);
+  return [{ from: correctedStart, to: first.to }, ...rest];
+}
+
+function endingAt(
+  stretches: readonly Stretch[],
+  { at, through }: { at: number; through: number },
+): Stretch[] {
+  const kept = stretches.filter(({ from }) => from <= through && from < at);
+  const later = stretches.filter(({ from, to }) => from > through && (to === null || to > at));
+  const last = kept.pop();
+  return [...kept, { from: last?.from ?? at, to: at }, ...later];
+}

@@ -1,0 +1,57 @@
+import type { Verdict } from '../contract';
+import { analyseRoute, distanceBetween, type LatLng, type Ping, type TimedPoint } from '../route';
+import { MINUTE } from '../time';
+
+/** A wrong fix is told by its neighbours, so a visit is measured with the pings this far either side of it. */
+export const VISIT_MARGIN = 15 * MINUTE;
+
+/** Time near the customer is worth showing when it is under this share of the visit. */
+const WELL_SHORT = 0.5;
+
+export interface VisitTerms {
+  arriveAt: number;
+  leaveAt: number | null;
+  visitRadiusM: number;
+  minVisitMinutes: number;
+}
+
+export interface VisitMeasure {
+  /** Whole metres, so that the figure shown is the figure judged. */
+  minDistanceM: number | null;
+  minutesInRadius: number | null;
+}
+
+export const visitMinutes = (arriveAt: number, leaveAt: number) => Math.floor((leaveAt - arriveAt) / MINUTE);
+
+/** `pings` are those of one run of work, in time order. */
+export function measureVisit(
+  { arriveAt, leaveAt, visitRadiusM }: VisitTerms,
+  pin: LatLng,
+  pings: readonly (Ping & { mocked: boolean })[],
+): VisitMeasure {
+  const during = analyseRoute(pings).usable.filter(
+    ({ t, mocked }) => !mocked && t >= arriveAt && t <= (leaveAt ?? Infinity),
+  );
+  if (during.length === 0) return { minDistanceM: null, minutesInRadius: null };
+  const metresAway = (ping: TimedPoint) => Math.round(distanceBetween(pin, ping));
+  const minDistanceM = during.reduce((least, ping) => Math.min(least, metresAway(ping)), Infinity);
+  if (leaveAt === null || minDistanceM > visitRadiusM) return { minDistanceM, minutesInRadius: null };
+
+  // Each ping speaks for the time that is nearer to it than to any other.
+  const inRadiusMs = during.reduce((sum, ping, index) => {
+    const [before, after] = [during[index - 1], during[index + 1]];
+    const span = (after ? (ping.t + after.t) / 2 : leaveAt) - (before ? (before.t + ping.t) / 2 : arriveAt);
+    return metresAway(ping) <= visitRadiusM ? sum + span : sum;
+  }, 0);
+  const fallsShort = inRadiusMs < WELL_SHORT * (leaveAt - arriveAt);
+  return { minDistanceM, minutesInRadius: fallsShort ? Math.floor(inRadiusMs / MINUTE) : null };
+}
+
+/** `measure` is null for a customer with no pin. */
+export function verdictOf(terms: VisitTerms, measure: VisitMeasure | null): Verdict {
+  if (terms.leaveAt === null) return 'ongoing';
+  if (!measure) return 'location_unknown';
+  if (measure.minDistanceM === null) return 'no_gps';
+  if (measure.minDistanceM > terms.visitRadiusM) return 'too_far';
+  return visitMinutes(terms.arriveAt, terms.leaveAt) < terms.minVisitMinutes ? 'too_short' : 'verified';
+}
