@@ -8,6 +8,7 @@ import {
 } from '@field-team-tracker/core/contract';
 import type { CompanyDb } from '../../db/company-db';
 import { invalid, refused } from '../../http/errors';
+import { anonymiseVisits, judgeUnpinnedVisits } from '../visits/customer-changes';
 import { countCustomers, customerColumns, readCustomer } from './queries';
 
 const BLANK = {
@@ -44,6 +45,9 @@ export const changeCustomer = (scope: CompanyDb, id: string, changes: CustomerCh
       .set({ ...customerColumns(changed), assigneeKey: await assigneeKeyOf(db, changed.assigneeId) })
       .where('key', '=', key)
       .execute();
+    const { lat, lng } = changed;
+    if (customer.lat === null && lat !== null && lng !== null)
+      await judgeUnpinnedVisits(db, key, { lat, lng });
     return readCustomer(db, key);
   });
 
@@ -51,6 +55,7 @@ export const changeCustomer = (scope: CompanyDb, id: string, changes: CustomerCh
 export const removeCustomer = (scope: CompanyDb, id: string): Promise<void> =>
   scope.transaction(async (db) => {
     const { key } = await lockCustomer(db, id);
+    await anonymiseVisits(db, key);
     await db.delete('customers').where('key', '=', key).execute();
   });
 
