@@ -13,6 +13,10 @@ const number = (min: number, max: number, whole = true) => {
     .refine((value) => value >= min && value <= max && (!whole || Number.isInteger(value)), error);
 };
 
+/** A server that only its own machine can reach knows its address. */
+const isLocalOnly = ({ HOST, TRUST_PROXY = 'false' }: { HOST: string; TRUST_PROXY?: string }) =>
+  ['127.0.0.1', '::1', 'localhost'].includes(HOST) && TRUST_PROXY === 'false';
+
 const settingsSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -35,6 +39,15 @@ const settingsSchema = z
     /** Where people reach the server. Links in mail are built from it. */
     PUBLIC_URL: address(/^https?$/, 'https://team.example.com'),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+    /** The sender of mail. Unless set, SMTP_URL's user if that is an email, or else no-reply at PUBLIC_URL's host. */
+    MAIL_FROM: z
+      .string()
+      .trim()
+      .regex(
+        /^([^\s<>@]+@[^\s<>@]+|[^<>]*<[^\s<>@]+@[^\s<>@]+>)$/,
+        'must be a sender such as Acme <team@example.com>',
+      )
+      .optional(),
     /** A Nominatim-compatible server. */
     GEOCODER_URL: address(/^https?$/, 'https://geocoder.example.com'),
     /** Tiles for the browser's map. */
@@ -47,6 +60,11 @@ const settingsSchema = z
   .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, {
     path: ['TLS_CERT'],
     error: 'and TLS_KEY must be set together',
+  })
+  .refine(({ SMTP_URL, PUBLIC_URL, ...rest }) => !SMTP_URL || PUBLIC_URL || isLocalOnly(rest), {
+    path: ['PUBLIC_URL'],
+    error:
+      'must be set with SMTP_URL, such as https://team.example.com, since links in mail are built from it',
   });
 
 export type Config = z.infer<typeof settingsSchema>;

@@ -1,7 +1,8 @@
 import type { Role, Session } from '@field-team-tracker/core/contract';
 import { DAY } from '@field-team-tracker/core/time';
 import { CompanyDb } from '../../db/company-db';
-import type { Database } from '../../db/schema';
+import type { Database, Row } from '../../db/schema';
+import { ownersOnly, signedOut } from '../../http/errors';
 import { readMember } from './queries';
 import { hashToken, issueToken } from './tokens';
 
@@ -47,3 +48,29 @@ export async function findSession(
     sessionHash,
   };
 }
+
+export const readCaller = ({ sessionHash }: MemberCaller, db: CompanyDb): Promise<Row<'members'>> =>
+  db
+    .select('members')
+    .innerJoin('tokens', 'tokens.memberKey', 'members.key')
+    .selectAll('members')
+    .where('hash', '=', sessionHash)
+    .executeTakeFirstOrThrow(signedOut);
+
+type Change<Result> = (db: CompanyDb, self: Row<'members'>) => Promise<Result>;
+
+/**
+ * Changes to a company's members take turns, and each checks its caller again, since the one before may have
+ * signed them out or taken their role.
+ */
+export const asMember = <Result>(caller: MemberCaller, change: Change<Result>) =>
+  caller.db.transaction(async (db) => {
+    await db.lockCompany();
+    return change(db, await readCaller(caller, db));
+  });
+
+export const asOwner = <Result>(caller: MemberCaller, change: Change<Result>) =>
+  asMember(caller, (db, self) => {
+    if (self.role !== 'owner') throw ownersOnly();
+    return change(db, self);
+  });

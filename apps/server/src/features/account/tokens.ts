@@ -1,7 +1,7 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 import type { OneUseCode } from '@field-team-tracker/core/contract';
 import { toIso } from '@field-team-tracker/core/time';
-import type { CompanyDb } from '../../db/company-db';
+import { CompanyDb } from '../../db/company-db';
 import type { Database, Row } from '../../db/schema';
 
 type Purpose = Row<'tokens'>['purpose'];
@@ -38,3 +38,14 @@ export const redeemToken = (db: Database, purpose: Purpose, token: string, now: 
     .where('expiresAt', '>', now)
     .returningAll()
     .executeTakeFirst();
+
+/** Uses up an invite or a reset link inside a transaction, in turn with the company's other changes to members. */
+export async function redeemMemberToken(unscoped: Database, purpose: Purpose, token: string, now: number) {
+  const held = unscoped.selectFrom('tokens').select('companyKey').where('hash', '=', hashToken(token));
+  const holder = await held.executeTakeFirst();
+  if (!holder) return undefined;
+  const db = new CompanyDb(unscoped, holder.companyKey);
+  await db.lockCompany();
+  const grant = await redeemToken(unscoped, purpose, token, now);
+  return grant?.memberKey ? { db, memberKey: grant.memberKey } : undefined;
+}
