@@ -3,17 +3,11 @@ import { isOffline } from '@field-team-tracker/core/status';
 import { SECOND } from '@field-team-tracker/core/time';
 import { useCompany, useIsOnline, useNow } from '@/api';
 import { IdentityCard, StatusPill } from '@/components';
+import { STATUS_TONES } from '@/features/team/status-tones';
 import { t } from '@/i18n';
 import { timeOfDay } from './day-times';
 
-const TONES = {
-  not_started: 'warning',
-  moving: 'success',
-  stationary: 'info',
-  offline: 'danger',
-  ended: 'neutral',
-  notEnded: 'warning',
-} as const;
+const TONES = { ...STATUS_TONES, notEnded: 'warning' } as const;
 
 const NO_TIME = '–';
 

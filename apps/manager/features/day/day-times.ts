@@ -21,7 +21,9 @@ export const dateLabel = (date: string, today: string) =>
   format(parseISO(`${date}T12:00`), date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 
 /** Names the work day's zone, if this device's clock would have shown other times. */
-export function zoneNote(workDay: WorkDay | null | undefined): string | undefined {
+export function zoneNote(
+  workDay: Pick<WorkDay, 'startAt' | 'timeZone'> | null | undefined,
+): string | undefined {
   if (!workDay) return undefined;
   const start = new Date(workDay.startAt);
   if (zoneOffset(start.getTime(), workDay.timeZone) + start.getTimezoneOffset() * MINUTE === 0)

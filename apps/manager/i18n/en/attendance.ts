@@ -1,1 +1,36 @@
-export const attendance = {} as const;
+export const attendance = {
+  views: { label: 'Report', attendance: 'Attendance', visits: 'Visits' },
+  period: {
+    title: 'Dates',
+    today: 'Today',
+    thisWeek: 'This week',
+    lastWeek: 'Last week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    custom: 'Custom range',
+    customDetail: 'Up to {{days}} days',
+    range: '{{from}} – {{to}}',
+    from: 'First day',
+    to: 'Last day',
+    missing: 'Choose a date.',
+    apply: 'Show these dates',
+  },
+  people: {
+    title: 'Employees',
+    everyone: 'Everyone',
+    chosen_one: '1 person',
+    chosen_other: '{{count}} people',
+    tooMany: 'Choose at most {{most}} people, or everyone.',
+  },
+  totals: { hours: 'Total hours', distance: 'Total distance', byDay: 'Days', byPerson: 'People' },
+  columns: { person: 'Employee', start: 'Start', end: 'End', days: 'Days', hours: 'Hours', km: 'km' },
+  open: 'open',
+  noEnd: 'none',
+  break: 'Break {{duration}}',
+  empty: {
+    title: 'No work days',
+    everyone: 'Nobody started a day on these dates.',
+    chosen: 'The people you chose started no day on these dates.',
+  },
+  export: { action: 'Export CSV', failed: 'The file couldn’t be saved on this device.' },
+} as const;

@@ -1,1 +1,50 @@
-export const team = {} as const;
+export const team = {
+  updated: '{{company}} · updated {{time}}',
+  search: 'Search by name or code',
+  filters: {
+    offline: 'Offline',
+    not_started: 'Not started',
+    moving: 'Moving',
+    stationary: 'Stationary',
+    ended: 'Ended',
+  },
+  order: {
+    title: 'Sort by',
+    attention: 'Needs attention first',
+    attentionDetail: 'Offline, late, warnings, then everyone else',
+    name: 'Name',
+    nameDetail: 'A to Z',
+  },
+  showMap: 'Show map',
+  showList: 'Show list',
+  lastSeen: 'last seen {{when}}',
+  justNow: 'just now',
+  lastKnown: 'last known: {{status}}',
+  noDayYet: 'No work day yet',
+  overdue: 'Expected at {{time}}',
+  warnings: {
+    notPaired: 'Phone not paired',
+    mocked: 'Mock location reported',
+    lowBattery: 'Battery {{percent}}%',
+    notEnded: 'Day not ended',
+  },
+  map: {
+    label: 'Map of the people who are working',
+    shown: '{{shown}} of {{total}} on the map',
+    nobody: 'Nobody on the map',
+    toList: 'Back to the list',
+    nobodyWhy: 'People appear here only during a work day, once their phone has sent a position.',
+  },
+  empty: {
+    title: 'No employees yet',
+    message: 'Add a person and pair their phone. Their status and route appear here once they start a day.',
+    add: 'Add your first employee',
+    import: 'Import from CSV',
+  },
+  noMatch: {
+    title: 'Nobody matches',
+    search: 'Check the spelling, or try fewer letters.',
+    status: 'Nobody has this status right now.',
+    clear: 'Show everyone',
+  },
+} as const;

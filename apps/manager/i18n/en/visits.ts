@@ -12,4 +12,16 @@ export const visits = {
     customerDeleted: 'The customer had no map pin.',
     inRadius: 'Only {{duration}} of it within {{radius}}.',
   },
+  list: {
+    verification: 'Verification',
+    any: 'All visits',
+    verified: 'Verified only',
+    verifiedDetail: 'Near enough, for long enough',
+    unverified: 'Not verified',
+    unverifiedDetail: 'Too far, too short, no GPS, no pin, or still ongoing',
+    when: '{{date}}, {{time}} · {{measures}}',
+    empty: 'No visits',
+    emptyDates: 'No customer visit was recorded on these dates.',
+    emptyFiltered: 'No visit on these dates matches the filters.',
+  },
 } as const;

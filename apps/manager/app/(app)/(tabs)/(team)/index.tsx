@@ -1,7 +1,1 @@
-import { Screen } from '@/components';
-import { useTranslation } from '@/i18n';
-
-export default function TeamRoute() {
-  const { t } = useTranslation();
-  return <Screen root title={t('common.tabs.team')} />;
-}
+export { TeamScreen as default } from '@/features/team/team-screen';

@@ -1,7 +1,1 @@
-import { Screen } from '@/components';
-import { useTranslation } from '@/i18n';
-
-export default function AttentionRoute() {
-  const { t } = useTranslation();
-  return <Screen root title={t('common.tabs.attention')} />;
-}
+export { AttentionScreen as default } from '@/features/attention/attention-screen';

@@ -1,7 +1,1 @@
-import { Screen } from '@/components';
-import { useTranslation } from '@/i18n';
-
-export default function ReportsRoute() {
-  const { t } = useTranslation();
-  return <Screen root title={t('common.tabs.reports')} />;
-}
+export { ReportsScreen as default } from '@/features/reports/reports-screen';
