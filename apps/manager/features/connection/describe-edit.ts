@@ -8,6 +8,8 @@ import { describeMoment } from './moment';
 
 type FieldName = keyof typeof connection.fields;
 
+const CHOICES: FieldName[] = ['tag', 'status', 'theme'];
+
 export interface Surroundings {
   timeZone: string;
   employees: Employee[];
@@ -31,7 +33,8 @@ function describeValue(name: FieldName, value: unknown, around: Surroundings): s
     return describeMoment(Date.parse(String(value)), around.timeZone);
   if (name === 'assigneeId')
     return around.employees.find(({ id }) => id === value)?.name ?? t('connection.kinds.changeEmployee');
-  return String(value);
+  const text = String(value);
+  return CHOICES.includes(name) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** What was entered, field by field, so that nothing typed is lost if the edit is refused. */

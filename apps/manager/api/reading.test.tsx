@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { MINUTE } from '@field-team-tracker/core/time';
+import { AxiosError } from 'axios';
+import { reads, serverNow, useRead } from '@/api';
+import { QueryView, Screen, Text } from '@/components';
+import { killApp, network, newCompany, openApp, press, screen, startApp, waitFor } from '@/test';
+import { openCache } from './cache-storage';
+import { queryClient } from './query-client';
+import { readUnder } from './storage';
+
+const screenReading = (read) => ({
+  './(app)/probe.tsx': function Probe() {
+    return (
+      <Screen title="Probe">
+        <QueryView query={useRead(read)}>{(data) => <Text>{data.name ?? 'Loaded'}</Text>}</QueryView>
+      </Screen>
+    );
+  },
+});
+const callsTo = (path) => network.requests.filter((request) => request.path === path);
+
+test('a failing read is tried three times, and then offers to try again', async () => {
+  const office = await newCompany();
+  const { id } = await office.addEmployee({ name: 'Asha' });
+  network.intercept(async (request, pass) => {
+    const response = await pass();
+    if (request.url !== `/employees/${id}`) return response;
+    throw new AxiosError('Failed', 'ERR_BAD_RESPONSE', request, null, { ...response, status: 500 });
+  });
+  await openApp('/probe', office, screenReading(reads.employee(id)));
+  await screen.findByText('Couldn’t load this');
+  expect(callsTo(`/employees/${id}`)).toHaveLength(3);
+  network.intercept(null);
+  await press('Try again');
+  expect(await screen.findByText('Asha')).toBeVisible();
+});
+
+test('another company’s record shows the server’s message, and is asked for once', async () => {
+  const [ours, theirs] = [await newCompany(), await newCompany()];
+  const { id } = await theirs.addEmployee();
+  const { message } = await ours.call('GET', `/employees/${id}`).catch((error) => error);
+  await openApp('/probe', ours, screenReading(reads.employee(id)));
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(callsTo(`/employees/${id}`)).toHaveLength(1);
+});
+
+test('what was never loaded asks for a connection, and loads when the server is back', async () => {
+  network.loseServer();
+  await openApp('/probe', await newCompany(), screenReading(reads.live()));
+  expect(await screen.findByText('Connection needed')).toBeVisible();
+  network.reset();
+  expect(await screen.findByText('Loaded')).toBeVisible();
+});
+
+test('the time comes from the server, not from this device', async () => {
+  network.intercept(async (request, pass) => {
+    const response = await pass();
+    if (request.url !== '/live' && request.url !== '/attention') return response;
+    return {
+      ...response,
+      data: { ...JSON.parse(response.data), now: new Date(Date.now() + 90 * MINUTE).toISOString() },
+    };
+  });
+  await openApp('/probe', await newCompany(), screenReading(reads.live()));
+  await screen.findByText('Loaded');
+  expect(Math.round((serverNow() - Date.now()) / MINUTE)).toBe(90);
+});
+
+test('the stored cache is bounded: searches make way, and a long list keeps its first pages', async () => {
+  await openCache('member');
+  const page = { items: ['x'.repeat(200_000)], nextCursor: 'more' };
+  const pages = (count) => ({ pages: Array(count).fill(page), pageParams: Array(count).fill({}) });
+  queryClient.setQueryData(reads.customers().queryKey, pages(8), { updatedAt: 1 });
+  for (let search = 0; search < 20; search++) {
+    queryClient.setQueryData(reads.customers({ q: `${search}` }).queryKey, pages(1), {
+      updatedAt: 2 + search,
+    });
+  }
+  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain('"19"'));
+  expect((await readUnder('cache.')).map(([, text]) => text).join('').length).toBeLessThan(1_600_000);
+
+  await openCache('member');
+  expect(queryClient.getQueryData(reads.customers().queryKey).pages).toHaveLength(2);
+  expect(queryClient.getQueryData(reads.customers({ q: '0' }).queryKey)).toBeUndefined();
+  await openCache('someone-else');
+  expect(await readUnder('cache.')).toEqual([]);
+});
+
+test('a damaged cache entry is skipped', async () => {
+  const office = await newCompany();
+  await openApp('/probe', office, screenReading(reads.live()));
+  await killApp();
+  await AsyncStorage.setItem(`cache.v1/${office.member.uid}/broken`, '{"queryKey":');
+  await startApp('/probe', screenReading(reads.live()));
+  expect(await screen.findByText('Loaded')).toBeVisible();
+});
+
+test('netinfo’s probe of an outside address is off', () => {
+  expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+});
+
+test('a screen that throws shows a retry view, and recovers', async () => {
+  const silence = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('Broken');
+    return <Text>Mended</Text>;
+  }
+  await openApp('/fragile', await newCompany(), { './(app)/fragile.tsx': Fragile });
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+  broken = false;
+  await press('Try again');
+  await waitFor(() => expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen());
+  silence.mockRestore();
+});
