@@ -1,1 +1,58 @@
-export const employees = {} as const;
+export const employees = {
+  title: 'Employees',
+  one: 'Employee',
+  add: 'Add employee',
+  added: 'Employee added',
+  search: 'Search name, code or phone',
+  states: { paired: 'Paired', unpaired: 'Not paired', deactivated: 'Deactivated' },
+  empty: {
+    title: 'No employees yet',
+    message: 'Add the people who work in the field, then pair their phones.',
+  },
+  noMatches: { title: 'Nobody matches', message: 'Check the spelling, or choose All.' },
+  fields: {
+    title: 'Details',
+    name: 'Name',
+    code: 'Employee code',
+    codeHint: 'Your own staff number or initials, different for each person.',
+  },
+  phone: {
+    label: 'Phone',
+    hint: 'For a number abroad, start with + and the country code.',
+    savedAs: 'Saved as {{phone}}',
+    savedWithoutExtension: 'Saved as {{phone}}, without the extension',
+  },
+  pairing: {
+    title: 'Pair their phone',
+    explanation: 'They appear live on Team once the companion app on their phone has been given a code.',
+    pairedTitle: 'Phone paired',
+    pairedExplanation: 'For a new phone, pair again. The old one stops reporting when the new code is used.',
+    get: 'Get pairing code',
+    again: 'Pair another phone',
+    renew: 'Get a new code',
+    instructions: 'Ask {{name}} to open the companion app and enter this server address and code.',
+    server: 'Server address',
+    code: 'Pairing code',
+    expiry: 'Works once, until {{time}}. It isn’t shown again.',
+  },
+  deactivate: {
+    action: 'Deactivate',
+    explanation: 'For someone who has left. Their past days stay in reports.',
+    title: 'Deactivate {{name}}?',
+    message:
+      'They leave Team, an open work day ends, and their phone is unpaired. Past days stay in reports.',
+    done: 'Employee deactivated',
+  },
+  reactivate: {
+    title: 'Deactivated',
+    action: 'Reactivate',
+    explanation: 'They aren’t on Team and can’t start a day. After reactivating, pair their phone again.',
+    done: 'Employee reactivated',
+  },
+  remove: {
+    action: 'Delete employee',
+    title: 'Delete {{name}}?',
+    message: 'They have no work days on record. Their customers become unassigned. This can’t be undone.',
+    done: 'Employee deleted',
+  },
+} as const;

@@ -1,1 +1,24 @@
-export const notes = {} as const;
+export const notes = {
+  title: 'Notes',
+  none: 'No notes yet. Employees write them on their phones.',
+  more: 'Show earlier notes',
+  flagged: 'Flagged',
+  reviewed: 'Reviewed',
+  reply: 'Reply',
+  replaceReply: 'Replace the reply',
+  replyPlaceholder: 'Write to {{name}}',
+  replyFrom: 'Reply from {{name}}',
+  formerMember: 'a former member',
+  send: 'Send reply',
+  sent: 'Reply sent',
+  markReviewed: 'Mark reviewed',
+  marked: 'Marked reviewed',
+  reviews: {
+    title: 'Reviews',
+    waiting_one: '1 flagged note is waiting',
+    waiting_other: '{{count}} flagged notes are waiting',
+    replied: 'Replied',
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'When an employee flags a note about a customer, it waits for you here.',
+  },
+} as const;

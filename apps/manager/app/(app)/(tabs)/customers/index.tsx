@@ -1,7 +1,1 @@
-import { Screen } from '@/components';
-import { useTranslation } from '@/i18n';
-
-export default function CustomersRoute() {
-  const { t } = useTranslation();
-  return <Screen root title={t('common.tabs.customers')} />;
-}
+export { CustomersScreen as default } from '@/features/customers/customers-screen';

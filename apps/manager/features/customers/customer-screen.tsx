@@ -1,0 +1,79 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { reads, refreshAreas, usePagedRead, useRead } from '@/api';
+import { QueryView, Screen, type HeaderAction } from '@/components';
+import { NoteCard } from '@/features/notes/note-card';
+import { useCustomerNotes } from '@/features/notes/use-customer-notes';
+import { useTranslation } from '@/i18n';
+import { routes } from '@/navigation/routes';
+import { useGoBack } from '@/navigation/use-go-back';
+import { space } from '@/theme';
+import { CustomerSummary } from './customer-summary';
+import { DeleteButton } from './delete-button';
+import { PagedSection } from './paged-section';
+import { useScrollToNote } from './use-scroll-to-note';
+import { VisitHistory } from './visit-history';
+
+const VISITS_AT_A_TIME = 10;
+
+export function CustomerScreen() {
+  const { t } = useTranslation();
+  const { customerId, noteId } = useLocalSearchParams<{ customerId: string; noteId?: string }>();
+  const goBack = useGoBack();
+  const query = useRead(reads.customer(customerId));
+  const visits = usePagedRead(reads.visits({ customerId, limit: VISITS_AT_A_TIME }));
+  const notes = useCustomerNotes(customerId, noteId);
+  const { page, content, note, follow } = useScrollToNote(
+    [visits, notes].every(({ data, fetchStatus }) => data || fetchStatus !== 'fetching'),
+  );
+  const edit: HeaderAction = {
+    icon: 'create-outline',
+    label: t('customers.edit'),
+    onPress: () => router.push(routes.editCustomer(customerId)),
+  };
+
+  return (
+    <Screen
+      variant="form"
+      title={t('customers.detail.title')}
+      actions={query.data ? [edit] : []}
+      onRefresh={() => refreshAreas('customers', 'visits', 'notes')}
+      scrollRef={page}
+    >
+      <QueryView query={query}>
+        {(customer) => (
+          <View ref={content} onLayout={follow} style={styles.content}>
+            <CustomerSummary customer={customer} />
+            <PagedSection
+              title={t('customers.detail.visits')}
+              query={visits}
+              emptyMessage={t('customers.detail.noVisits')}
+              moreLabel={t('customers.detail.moreVisits')}
+            >
+              {(items) => <VisitHistory visits={items} />}
+            </PagedSection>
+            <PagedSection
+              title={t('notes.title')}
+              query={notes}
+              emptyMessage={t('notes.none')}
+              moreLabel={t('notes.more')}
+            >
+              {(items) =>
+                items.map((item) => (
+                  <View key={item.id} ref={item.id === noteId ? note : undefined} collapsable={false}>
+                    <NoteCard note={item} highlighted={item.id === noteId} />
+                  </View>
+                ))
+              }
+            </PagedSection>
+            <View style={styles.apart}>
+              <DeleteButton kind="customers" record={customer} onDeleted={goBack} />
+            </View>
+          </View>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.md }, apart: { marginTop: space.md } });

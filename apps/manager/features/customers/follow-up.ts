@@ -1,0 +1,11 @@
+import { dateLabel } from '@/features/day/day-times';
+import { t } from '@/i18n';
+import type { Tone } from '@/theme';
+
+export function describeFollowUp(followUpDate: string, today: string): { text: string; tone?: Tone } {
+  const date = dateLabel(followUpDate, today);
+  if (followUpDate > today) return { text: t('customers.followUp.on', { date }) };
+  return followUpDate === today
+    ? { text: t('customers.followUp.today'), tone: 'warning' }
+    : { text: t('customers.followUp.overdue', { date }), tone: 'danger' };
+}
