@@ -36,17 +36,17 @@ export const employees = {
     expiry: 'Works once, until {{time}}. It isn’t shown again.',
   },
   deactivate: {
-    action: 'Deactivate',
-    explanation: 'For someone who has left. Their past days stay in reports.',
+    action: 'Deactivate employee',
+    confirm: 'Deactivate',
     title: 'Deactivate {{name}}?',
     message:
       'They leave Team, an open work day ends, and their phone is unpaired. Past days stay in reports.',
     done: 'Employee deactivated',
   },
   reactivate: {
-    title: 'Deactivated',
+    title: 'Not on the team',
     action: 'Reactivate',
-    explanation: 'They aren’t on Team and can’t start a day. After reactivating, pair their phone again.',
+    explanation: 'They can’t start a work day. After reactivating them, pair their phone again.',
     done: 'Employee reactivated',
   },
   remove: {

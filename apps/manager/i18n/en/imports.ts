@@ -16,7 +16,7 @@ export const imports = {
   },
   file: {
     choose: 'Choose a file',
-    another: 'Choose another file',
+    change: 'Change file',
     title: 'Start from a spreadsheet',
     message:
       'Save it as “CSV UTF-8”, with up to {{rows}} rows and {{megabytes}} MB. You see a preview before anything is added.',

@@ -1,0 +1,1 @@
+export { ImportEmployeesScreen as default } from '@/features/imports/import-screen';

@@ -1,0 +1,1 @@
+export { AddEmployeeScreen as default } from '@/features/employees/add-employee-screen';
