@@ -5,9 +5,10 @@ import { VERSION } from '../version';
 import { backupCommand } from './backup';
 import { demoCommand } from './demo';
 import { replayCommand } from './replay';
+import { resetLinkCommand } from './reset-link';
 import { serveCommand } from './serve';
 
-const COMMANDS = [serveCommand, demoCommand, replayCommand, backupCommand];
+const COMMANDS = [serveCommand, demoCommand, replayCommand, backupCommand, resetLinkCommand];
 
 const program = new Command('field-team-tracker')
   .description('Shows managers of field teams who is working, where they went and for how long.')

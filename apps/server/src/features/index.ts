@@ -1,6 +1,7 @@
 import type { Routes } from '../http/routes';
 import { accountRoutes } from './account/routes';
 import { signInRoutes } from './account/sign-in-routes';
+import { alertRoutes } from './alerts/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { attentionRoutes } from './attention/routes';
 import { companionRoutes } from './companion/routes';
@@ -34,5 +35,6 @@ export const FEATURES: Routes[] = [
   dayRoutes,
   attendanceRoutes,
   attentionRoutes,
+  alertRoutes,
   visitRoutes,
 ];

@@ -7,14 +7,18 @@ import {
   pushTokenSchema,
 } from '@field-team-tracker/core/contract';
 import { limited } from '../../http/attempts';
+import { everyMinute } from '../../http/chores';
 import type { Routes } from '../../http/routes';
 import { changeAccount, changeEmail, changePassword, deleteAccount } from './profile';
 import { readMember } from './queries';
+import { sweep } from './sweep';
 
 const config = { access: 'member' } as const;
 const response = { 200: memberSchema };
 
 export const accountRoutes: Routes = (app) => {
+  everyMinute(app, (now) => sweep(app.db, now));
+
   app.post('/auth/logout', { config }, async ({ member }, reply) => {
     await member.db.delete('tokens').where('hash', '=', member.sessionHash).execute();
     return reply.status(204).send();

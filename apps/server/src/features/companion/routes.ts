@@ -7,6 +7,7 @@ import {
   pingReceiptSchema,
   workDaySchema,
 } from '@field-team-tracker/core/contract';
+import { limited } from '../../http/attempts';
 import type { Routes } from '../../http/routes';
 import { believableTime, deviceClock } from './device-clock';
 import { endDay } from './end-day';
@@ -23,7 +24,7 @@ export const companionRoutes: Routes = (app) => {
   app.post(
     '/companion/pair',
     { config: { access: 'public' }, schema: { body: pairingSchema, response: { 200: pairedDeviceSchema } } },
-    ({ body }) => pairDevice(app.db, body.code, Date.now()),
+    (request) => limited(request, 'pair', () => pairDevice(app.db, request.body.code, Date.now())),
   );
 
   app.post(

@@ -24,17 +24,38 @@ export const closeCompany = (caller: MemberCaller, typedName: string, now: numbe
       .execute();
   });
 
-export async function eraseCompany(db: Database, companyKey: number, stop?: AbortSignal): Promise<void> {
-  while (await eraseStep(db, companyKey)) {
-    if (stop?.aborted) return;
-    await sleep(PAUSE_MS);
-  }
-  // SQLite's log keeps old copies of pages until it is emptied.
-  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+/** SQLite's log keeps old copies of pages. It cannot be emptied while another process, such as a backup, reads it. */
+async function emptyLog(db: Database): Promise<boolean> {
+  if (isPostgres(db)) return true;
+  type Outcome = { busy: number; log: number; checkpointed: number };
+  const succeeds = async (mode: 'passive' | 'truncate') => {
+    const { rows } = await sql<Outcome>`pragma wal_checkpoint(${sql.raw(mode)})`.execute(db);
+    return rows.every(({ busy, log, checkpointed }) => !busy && log === checkpointed);
+  };
+  // Only the second waits for readers, and every request would wait with it.
+  return (await succeeds('passive')) && succeeds('truncate');
 }
 
-/** Finishes the erasures that a crash or an outage cut short. */
-export async function resumeErasures(db: Database, stop: AbortSignal): Promise<void> {
-  const closed = await db.selectFrom('companies').select('key').where('deletedAt', 'is not', null).execute();
-  for (const { key } of closed) await eraseCompany(db, key, stop);
+export function companyEraser(db: Database) {
+  // The last run may have ended between an erasure and emptying the log.
+  let logIsClean = false;
+  let stopped = false;
+
+  async function erase(companyKey: number, goOn = () => true): Promise<void> {
+    while (goOn() && (await eraseStep(db, companyKey))) await sleep(PAUSE_MS);
+    logIsClean = await emptyLog(db);
+  }
+
+  /** Finishes the erasures that a crash, an outage or a shutdown cut short. */
+  async function resume(): Promise<void> {
+    const closed = await db
+      .selectFrom('companies')
+      .select('key')
+      .where('deletedAt', 'is not', null)
+      .execute();
+    for (const { key } of closed) await erase(key, () => !stopped);
+    logIsClean ||= await emptyLog(db);
+  }
+
+  return { erase, resume, stopResuming: () => void (stopped = true) };
 }

@@ -1,0 +1,11 @@
+import { collectedAlertsSchema } from '@field-team-tracker/core/contract';
+import type { Routes } from '../../http/routes';
+import { collectAlerts } from './collect';
+
+export const alertRoutes: Routes = (app) => {
+  app.post(
+    '/alerts/collect',
+    { config: { access: 'member' }, schema: { response: { 200: collectedAlertsSchema } } },
+    async ({ member }) => ({ items: await collectAlerts(member, Date.now()) }),
+  );
+};
