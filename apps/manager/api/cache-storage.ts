@@ -3,7 +3,7 @@ import type { Query } from '@tanstack/react-query';
 import { z } from 'zod';
 import { isPaged } from './pages';
 import { queryClient } from './query-client';
-import { keysUnder, parseStored, readUnder, removeKeys } from './storage';
+import { keysUnder, parseJson, readUnder, removeKeys } from './storage';
 
 const ROOT = 'cache.';
 /** Raise the version when an answer's shape changes: older entries are then dropped. */
@@ -61,7 +61,7 @@ export async function openCache(uid: string) {
   const prefix = prefixOf(uid);
   await removeKeys((await keysUnder(ROOT)).filter((key) => !key.startsWith(prefix)));
   for (const [key, text] of await readUnder(prefix)) {
-    const entry = parseStored(entrySchema, text);
+    const entry = parseJson(entrySchema, text);
     if (!entry || !text) continue;
     const { queryKey, data, updatedAt } = entry;
     queryClient.setQueryData(queryKey, data, { updatedAt });

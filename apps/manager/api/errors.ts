@@ -1,6 +1,7 @@
 import { errorSchema } from '@field-team-tracker/core/contract';
 import type { AxiosError } from 'axios';
 import { t } from '@/i18n';
+import { parseJson } from './storage';
 
 /** What a proxy answers for a server that is down, and the server for a database that is. */
 const UNAVAILABLE = [502, 503, 504];
@@ -26,9 +27,13 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError({ response }: AxiosError): ApiError {
+export function toApiError({ response, config }: AxiosError): ApiError {
   if (!response) return new ApiError(t('connection.errors.needed'), null);
-  const body = errorSchema.safeParse(response.data).data;
+  // A refused download brings its reason as bytes.
+  const body =
+    config?.responseType === 'arraybuffer'
+      ? parseJson(errorSchema, new TextDecoder().decode(response.data as ArrayBuffer))
+      : errorSchema.safeParse(response.data).data;
   const fallback = UNAVAILABLE.includes(response.status) ? 'needed' : 'unexpected';
   return new ApiError(body?.message ?? t(`connection.errors.${fallback}`), response.status, body?.fields);
 }

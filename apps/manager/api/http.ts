@@ -26,9 +26,8 @@ http.interceptors.request.use(
 
 http.interceptors.response.use(
   (response) => {
-    const expectsJson = !response.config.responseType;
     // A hotel's Wi-Fi or a misrouted proxy answers 200 with a page; that must never pass for "saved".
-    if (expectsJson && String(response.headers['content-type']).startsWith('text/html')) {
+    if (String(response.headers['content-type']).startsWith('text/html')) {
       onlineManager.setOnline(false);
       throw new ApiError(t('connection.errors.needed'), null);
     }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { MINUTE } from '@field-team-tracker/core/time';
 import { AxiosError } from 'axios';
-import { reads, serverNow, useRead } from '@/api';
+import { http, reads, serverNow, useRead } from '@/api';
 import { QueryView, Screen, Text } from '@/components';
 import { killApp, network, newCompany, openApp, press, screen, startApp, waitFor } from '@/test';
 import { openCache } from './cache-storage';
@@ -43,6 +43,14 @@ test('another company’s record shows the server’s message, and is asked for 
   await openApp('/probe', ours, screenReading(reads.employee(id)));
   expect(await screen.findByText(message)).toBeVisible();
   expect(callsTo(`/employees/${id}`)).toHaveLength(1);
+});
+
+test('a refused download gives the server’s message too', async () => {
+  await openApp('/', await newCompany());
+  const params = { from: '2027-01-02', to: '2027-01-01' };
+  await expect(
+    http.get('/reports/attendance.csv', { params, responseType: 'arraybuffer' }),
+  ).rejects.toMatchObject({ fields: { to: 'The last day is before the first.' } });
 });
 
 test('what was never loaded asks for a connection, and loads when the server is back', async () => {

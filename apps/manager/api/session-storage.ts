@@ -4,7 +4,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { tokenStore } from '@/platform/token-store';
 import { currentSession, sessionState } from './session-state';
-import { parseStored } from './storage';
+import { parseJson } from './storage';
 
 /** The member and the company, kept so that the app opens with no network. */
 export const SESSION_KEY = 'session.v1';
@@ -20,7 +20,7 @@ const writeProfile = ({ member, company }: Session) =>
 
 export async function readSession(): Promise<Session | null> {
   const token = await tokenStore.read();
-  const profile = parseStored(storedSchema, await AsyncStorage.getItem(SESSION_KEY));
+  const profile = parseJson(storedSchema, await AsyncStorage.getItem(SESSION_KEY));
   return token && profile ? { token, ...profile } : null;
 }
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
 /** Null for a missing or unreadable value. */
-export function parseStored<Value>(schema: z.ZodType<Value>, text: string | null): Value | null {
+export function parseJson<Value>(schema: z.ZodType<Value>, text: string | null): Value | null {
   try {
     return schema.parse(JSON.parse(text ?? ''));
   } catch {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { keysUnder, parseStored, readUnder, removeKeys } from '../storage';
+import { keysUnder, parseJson, readUnder, removeKeys } from '../storage';
 import { EDIT_ROUTES, type Edit } from './edit';
 
 // Each edit has a key of its own, `edits.v1/MEMBER/POSITION/UUID`, so two tabs never overwrite each other.
@@ -27,7 +27,7 @@ export interface QueuedEdit extends z.infer<typeof storedSchema> {
 /** Oldest first. */
 export async function readEdits(uid: string): Promise<QueuedEdit[]> {
   return (await readUnder(prefixOf(uid))).flatMap(([key, text]) => {
-    const stored = parseStored(storedSchema, text);
+    const stored = parseJson(storedSchema, text);
     return stored ? [{ key, ...stored }] : [];
   });
 }
