@@ -1,6 +1,5 @@
 // The full metadata: with the smaller sets, a number that lost its + often passes as a national one.
 import {
-  getExampleNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
@@ -39,19 +38,21 @@ const tidy = (typed: string) =>
 
 /** The valid number that the text would be with a + in front, or in place of its 00 or 011. */
 function readAsInternational(text: string, national: PhoneNumber | undefined) {
-  const number = parse(`+${text.replace(EXIT_CODE, '')}`);
-  if (!number?.isValid() || text.startsWith('(')) return undefined;
+  const digits = text.replace(/\D/g, '');
   const likely =
     EXIT_CODE.test(text) ||
-    number.number.length > FOREIGN_DIGITS ||
-    (number.countryCallingCode === national?.countryCallingCode && !national.isValid());
-  return likely ? number : undefined;
+    digits.length >= FOREIGN_DIGITS ||
+    (national && digits.startsWith(national.countryCallingCode) && !national.isValid());
+  const rest = text.replace(EXIT_CODE, '').trim();
+  const number = likely && /^[1-9]/.test(rest) ? parse(`+${rest}`) : undefined;
+  return number?.isValid() ? number : undefined;
 }
 
 /** Ranges newer than the metadata are in use too, so the country's usual length is enough. */
-const hasUsualLength = ({ nationalNumber }: PhoneNumber, country: CountryCode) =>
-  !nationalNumber.startsWith('0') &&
-  nationalNumber.length === getExampleNumber(country, mobileExamples)?.nationalNumber.length;
+const isPlausible = (number: PhoneNumber, country: CountryCode) =>
+  (!number.nationalNumber.startsWith('0') &&
+    number.nationalNumber.length === mobileExamples[country]?.length) ||
+  number.isValid();
 
 /** Reads a number as people type it. `country`, such as "GB", is assumed where it names none. */
 export function toE164(typed: string, country?: string | null): PhoneReading {
@@ -65,16 +66,14 @@ export function toE164(typed: string, country?: string | null): PhoneReading {
 
   const home = country && isSupportedCountry(country) ? country : undefined;
   const national = home && parse(text, home);
-  if (national?.isValid() && /^0(?!0)/.test(text)) return accept(national);
-
   const international = readAsInternational(text, national);
-  if (national?.isValid()) {
-    if (!international || national.getType()?.includes('MOBILE')) return accept(national);
+  if (international && national?.isValid()) {
+    if (/^0(?!0)/.test(text) || national.getType()?.includes('MOBILE')) return accept(national);
     if (international.countryCallingCode === national.countryCallingCode) return accept(international);
     return refuse(`This could be ${national.number} or ${international.number}. Write it with its +.`);
   }
   if (international) return accept(international);
-  if (home && national && hasUsualLength(national, home)) return accept(national);
+  if (home && national && isPlausible(national, home)) return accept(national);
   return refuse(
     home
       ? `This is not a phone number in ${home}. Check the digits, or start with + and the country code.`
