@@ -1,0 +1,48 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../../../../scripts/lib/start-server.js';
+import { officeOf } from '../../src/simulator/office';
+import { emptyDatabase } from '../support';
+import { PROGRAM, companyOfOne, run, scratchFolder } from './program';
+
+async function serve(settings) {
+  const server = await startServer([...PROGRAM, 'serve'], settings);
+  onTestFinished(server.stop);
+  return server;
+}
+
+test('what was saved is there after a restart', async () => {
+  const settings = await emptyDatabase(scratchFolder());
+  const first = await serve(settings);
+  const { office, id } = await companyOfOne(first.url);
+  await first.stop();
+
+  const second = await serve(settings);
+  expect(await officeOf(second.url, office).call('GET', `/employees/${id}`)).toMatchObject({ code: 'T1' });
+});
+
+test('a port in use is told in one line', async () => {
+  const settings = await emptyDatabase();
+  const { port } = new URL((await serve(settings)).url);
+  expect(await run(['serve'], { ...settings, PORT: port })).toEqual({
+    code: 1,
+    stdout: '',
+    stderr: `Port ${port} is in use. Set PORT to another.\n`,
+  });
+});
+
+test('a bad setting is told in one line', async () => {
+  expect(await run(['serve'], { PORT: 'eighty' })).toMatchObject({
+    code: 1,
+    stderr: 'PORT must be a whole number from 0 to 65535.\n',
+  });
+});
+
+test('a folder that cannot be made is told in one line', async () => {
+  const file = join(scratchFolder(), 'a-file');
+  writeFileSync(file, '');
+  const { code, stderr } = await run(['serve'], { DATA_DIR: join(file, 'data'), PORT: '0' });
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/^Cannot open the database in .*a-file.*\n$/);
+});
