@@ -1,5 +1,5 @@
 import type { Ping, TimedPoint } from './geo';
-import { extendTrack, startTrack, type Stay, type TrackListener } from './stays';
+import { extendTrack, lengthOf, startTrack, type Stay, type TrackListener } from './stays';
 import { flawOf } from './unusable';
 import { filterPing, flushFilter, startFilter, type FixListener } from './wrong-fixes';
 
@@ -7,6 +7,8 @@ export interface RouteAnalysis<P extends Ping> {
   distanceM: number;
   /** The points whose haversine sum is the distance. A stay appears twice, at its `from` and its `to`. */
   path: TimedPoint[];
+  /** The indexes in `path` that were reached over the speed limit. The sum leaves those hops out. */
+  leaps: Set<number>;
   stays: Stay[];
   /** All but the inaccurate, the 0,0 and the wrong. Drift is usable. */
   usable: P[];
@@ -22,10 +24,10 @@ export function analyseRoute<P extends Ping>(pings: readonly P[]): RouteAnalysis
     return !flaw;
   });
   const usable = withoutWrongFixes(sound);
-  const { distanceM, path, stays } = trace(usable);
+  const { distanceM, path, stays, leaps } = trace(usable);
   const counted = path.length - stays.length;
   const skipped = { ...flawed, wrongFix: sound.length - usable.length, drift: usable.length - counted };
-  return { distanceM, path, stays, usable, skipped };
+  return { distanceM, path, leaps, stays, usable, skipped };
 }
 
 function withoutWrongFixes<P extends Ping>(pings: readonly P[]): P[] {
@@ -45,11 +47,13 @@ function withoutWrongFixes<P extends Ping>(pings: readonly P[]): P[] {
   });
 }
 
-function trace(pings: readonly Ping[]): { distanceM: number; path: TimedPoint[]; stays: Stay[] } {
+function trace(pings: readonly Ping[]) {
   const track = startTrack();
   const path: TimedPoint[] = [];
   const stays: Stay[] = [];
+  const leaps = new Set<number>();
   const listener: TrackListener = {
+    leap: () => leaps.add(path.length),
     pass: ({ lat, lng, t }) => path.push({ lat, lng, t }),
     stay({ lat, lng, from, to }) {
       path.length = path.findLastIndex((point) => point.t < from) + 1;
@@ -58,6 +62,6 @@ function trace(pings: readonly Ping[]): { distanceM: number; path: TimedPoint[];
       stays.push({ lat, lng, from, to });
     },
   };
-  for (const ping of pings) extendTrack(track, ping, listener);
-  return { distanceM: track.tip?.m ?? 0, path, stays };
+  pings.forEach((ping, index) => extendTrack(track, ping, pings[index - 1] ?? null, listener));
+  return { distanceM: lengthOf(track), path, stays, leaps };
 }

@@ -1,6 +1,6 @@
 import type { Ping, TimedPoint } from './geo';
 import { extendTrail, lastMovedAt, type Trail } from './movement';
-import { extendTrack, startTrack, type Track } from './stays';
+import { extendTrack, lengthOf, startTrack, type Track } from './stays';
 import { flawOf } from './unusable';
 import { filterPing, flushFilter, startFilter, type FixFilter, type FixListener } from './wrong-fixes';
 
@@ -35,7 +35,7 @@ export function readRoute(fold: RouteFold): RouteReading {
   const { filter, track, trail } = fold.filter.held.length > 0 ? flushed(fold) : fold;
   const { last } = filter;
   return {
-    distanceM: track.tip?.m ?? 0,
+    distanceM: lengthOf(track),
     position: last && { lat: last.lat, lng: last.lng, t: last.t },
     movedAt: last && lastMovedAt(trail, last),
   };
@@ -50,7 +50,7 @@ function flushed(fold: RouteFold): RouteFold {
 function feeding(fold: RouteFold): FixListener {
   return {
     keep(ping, previous) {
-      extendTrack(fold.track, ping);
+      extendTrack(fold.track, ping, previous);
       fold.trail = previous ? extendTrail(fold.trail, previous, ping) : [];
     },
     startOver() {

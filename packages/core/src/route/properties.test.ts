@@ -87,8 +87,11 @@ test('a clean moving track gives exactly the plain sum', () => {
 test('the path runs forward in time, sums to the distance, and accounts for every ping', () => {
   holds(
     fc.property(messyDays, (pings) => {
-      const { distanceM, path, stays, skipped } = analyseRoute(pings);
-      expect(plainSum(path)).toBe(distanceM);
+      const { distanceM, path, leaps, stays, skipped } = analyseRoute(pings);
+      const hops = path.map((point, i) =>
+        i === 0 || leaps.has(i) ? 0 : distanceBetween(path[i - 1], point),
+      );
+      expect(hops.reduce((sum, metres) => sum + metres, 0)).toBeCloseTo(distanceM, 3);
       expect(path.every((point, i) => i === 0 || point.t > path[i - 1].t)).toBe(true);
       const leftOut = Object.values(skipped).reduce((sum, count) => sum + count);
       expect(path.length - stays.length + leftOut).toBe(pings.length);

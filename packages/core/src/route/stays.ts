@@ -6,7 +6,8 @@ import {
   type Ping,
   type TimedPoint,
 } from './geo';
-import { STAY } from './thresholds';
+import { hopBetween } from './hops';
+import { SPEED, STAY } from './thresholds';
 
 export interface Stay extends LatLng {
   from: number;
@@ -26,6 +27,8 @@ interface Cluster extends Stay {
 }
 
 export interface Track {
+  /** The length up to the last leap. */
+  earlierM?: number;
   tip: Tip | null;
   here: Cluster | null;
   /** The cluster that was just left, while coming back to it would be forgiven. */
@@ -34,6 +37,8 @@ export interface Track {
 
 export interface TrackListener {
   pass(point: TimedPoint): void;
+  /** The way to the next point is not counted. */
+  leap(): void;
   /** The stay replaces everything reported since its `from`, and is reported again as it grows. */
   stay(stay: Stay): void;
 }
@@ -42,7 +47,14 @@ export function startTrack(): Track {
   return { tip: null, here: null, left: null };
 }
 
-export function extendTrack(track: Track, ping: Ping, listener?: TrackListener): void {
+export const lengthOf = ({ earlierM = 0, tip }: Track) => earlierM + (tip?.m ?? 0);
+
+export function extendTrack(track: Track, ping: Ping, previous: Ping | null, listener?: TrackListener): void {
+  if (previous && hopBetween(previous, ping).mps > SPEED.limitMps) {
+    // A fast train or a flight: the person is there, but the jump adds no distance.
+    Object.assign(track, startTrack(), { earlierM: lengthOf(track) });
+    listener?.leap();
+  }
   const here = clusterFor(track, ping);
   track.here = here;
   if (here.to - here.from >= STAY.shortestMs) {

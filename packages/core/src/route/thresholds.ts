@@ -4,7 +4,7 @@ const MINUTE = 60_000;
 export const WORST_ACCURACY_M = 100;
 
 export const SPEED = {
-  /** A faster jump is skipped, unless it proves to be a fast train or a flight. */
+  /** A faster jump adds no distance. Its ping is skipped, unless it proves to be a fast train or a flight. */
   limitMps: 50,
   /** Beside a hop this fast, a hop over the limit is a train gathering speed... */
   fastTrainFromMps: 45,

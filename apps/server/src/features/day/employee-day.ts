@@ -66,7 +66,7 @@ function countPings(periods: readonly TracedPeriod[]): Day['pings'] {
     skipped: {
       inaccurate: sum(({ route }) => route.skipped.inaccurate),
       nullIsland: sum(({ route }) => route.skipped.nullIsland),
-      wrongFix: sum(({ route }) => route.skipped.wrongFix),
+      wrongFix: sum(({ route }) => route.skipped.wrongFix + route.leaps.size),
       drift: sum(({ route }) => route.skipped.drift),
     },
   };

@@ -11,17 +11,17 @@ const toPair = ({ lat, lng }: TimedPoint): [number, number] => [
   Math.round(lng * 1e5) / 1e5,
 ];
 
-/** The counted path, cut where it crosses a silence. Nothing is drawn across a break. */
+/** The counted path, cut where it crosses a silence or leaps. Nothing is drawn across a break. */
 export function routeLines(periods: readonly TracedPeriod[], offlineMinutes: number): RouteLine[] {
   const pieces: { kind: RouteLine['kind']; points: TimedPoint[] }[] = [];
   for (const { route } of periods) {
     let tracked: TimedPoint[] = [];
-    for (const point of route.path) {
+    for (const [index, point] of route.path.entries()) {
       const before = tracked.at(-1);
       const hasMoved = before && (before.lat !== point.lat || before.lng !== point.lng);
-      const crossesSilence = hasMoved && point.t - before.t > offlineMinutes * MINUTE;
-      if (crossesSilence) pieces.push({ kind: 'gap', points: [before, point] });
-      if (crossesSilence || !before) pieces.push({ kind: 'tracked', points: (tracked = []) });
+      const isGap = hasMoved && (point.t - before.t > offlineMinutes * MINUTE || route.leaps.has(index));
+      if (isGap) pieces.push({ kind: 'gap', points: [before, point] });
+      if (isGap || !before) pieces.push({ kind: 'tracked', points: (tracked = []) });
       tracked.push(point);
     }
   }
