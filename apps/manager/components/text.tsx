@@ -31,6 +31,8 @@ export function Text({ variant = 'body', color, tone, weight, align, tabular, st
         weight && { fontFamily: theme.fonts[weight] },
         align && { textAlign: align },
         tabular && { fontVariant: ['tabular-nums'] },
+        // In a browser, one long word in a clamped text would push its neighbours out of the row.
+        rest.numberOfLines !== undefined && { minWidth: 0 },
         style,
       ]}
     />

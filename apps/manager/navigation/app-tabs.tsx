@@ -78,7 +78,9 @@ const useStyles = makeStyles(({ colors, fonts }) => ({
     fontFamily: fonts.bold,
     fontWeight: 'normal',
     fontSize: 11,
-    end: -8,
+    // Anchored at its start, so that a long count grows away from the icon.
+    start: 19,
+    end: 'auto',
     color: colors.onDanger,
     backgroundColor: colors.danger,
   },
