@@ -14,14 +14,18 @@ interface IdentityCardProps {
   facts?: { label: string; value: string }[];
 }
 
+/** A longer name needs the avatar's room, or a small phone breaks its words. */
+const LONG_NAME = 40;
+
 export function IdentityCard({ name, subline, phone, pill, facts = [] }: IdentityCardProps) {
   const styles = useStyles();
+  const isLong = name.length > LONG_NAME;
   return (
     <View style={styles.card}>
       <View style={styles.top}>
-        <Avatar name={name} size={54} onBrand />
+        {!isLong && <Avatar name={name} size={54} onBrand />}
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="section" color="onHeader">
+          <Text role="heading" aria-level={2} variant={isLong ? 'title' : 'section'} color="onHeader">
             {name}
           </Text>
           <View style={styles.details}>

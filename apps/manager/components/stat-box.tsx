@@ -34,5 +34,5 @@ export function StatRow({ children }: { children: ReactNode }) {
 
 const useStyles = makeStyles(({ radius, space }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  box: { flexGrow: 1, gap: 2, paddingHorizontal: 6, paddingVertical: 10, borderRadius: radius.control },
+  box: { flexGrow: 1, gap: 2, paddingHorizontal: 2, paddingVertical: 10, borderRadius: radius.control },
 }));

@@ -1,5 +1,4 @@
 import { LIMITS, type WorkDay } from '@field-team-tracker/core/contract';
-import { formatHours } from '@field-team-tracker/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -18,6 +17,7 @@ import {
   useDiscardGuard,
 } from '@/components';
 import { useTranslation } from '@/i18n';
+import { formatDuration } from '@/i18n/units';
 import { space } from '@/theme';
 import { correctionFormSchema, minutesAfter, recordedTimes } from './correction-form';
 import { DayNotStarted } from './day-not-started';
@@ -94,7 +94,10 @@ function CorrectionForm({ workDay: latest, today }: { workDay: WorkDay; today: s
       {minutes !== null && (
         <InfoStrip
           icon="time-outline"
-          text={t('day.correct.preview', { from: workDay.hours, to: formatHours(minutes) })}
+          text={t('day.correct.preview', {
+            from: formatDuration(workDay.minutes),
+            to: formatDuration(minutes),
+          })}
         />
       )}
       <FormTextField

@@ -1,8 +1,8 @@
 import type { Day } from '@field-team-tracker/core/contract';
 import { isOffline } from '@field-team-tracker/core/status';
-import { SECOND } from '@field-team-tracker/core/time';
-import { useCompany, useIsOnline, useNow } from '@/api';
+import { useCompany } from '@/api';
 import { IdentityCard, StatusPill } from '@/components';
+import { useFreshness } from '@/features/team/freshness';
 import { STATUS_TONES } from '@/features/team/status-tones';
 import { t } from '@/i18n';
 import { timeOfDay } from './day-times';
@@ -11,17 +11,13 @@ const TONES = { ...STATUS_TONES, notEnded: 'warning' } as const;
 
 const NO_TIME = '–';
 
-function DayStatus({ day: { live, workDay } }: { day: Day }) {
+function DayStatus({ day: { live, workDay, now: answeredAt } }: { day: Day }) {
   const { offlineMinutes } = useCompany();
-  const online = useIsOnline();
-  const now = useNow(5 * SECOND);
-  // While this device is cut off, silence says nothing about the employee's phone.
-  const wentOffline = live && online && isOffline(Date.parse(live.lastSeenAt), now, offlineMinutes);
+  const { now, stale } = useFreshness(answeredAt);
+  const wentOffline = live && !stale && isOffline(Date.parse(live.lastSeenAt), now, offlineMinutes);
   const settled = !workDay ? 'not_started' : workDay.endAt ? 'ended' : 'notEnded';
   const status = wentOffline ? 'offline' : (live?.status ?? settled);
-  return (
-    <StatusPill label={t(`day.status.${status}`)} tone={TONES[status]} stale={!online && live !== null} />
-  );
+  return <StatusPill label={t(`day.status.${status}`)} tone={TONES[status]} stale={stale && live !== null} />;
 }
 
 function factsOf(day: Day | undefined) {

@@ -16,6 +16,13 @@ export function timeOfDay(at: string, workDay: DayInZone): string {
   return days === 0 ? time : t('day.otherDay', { time, days: days > 0 ? `+${days}` : `−${-days}` });
 }
 
+/** "09:05–09:20". A period that lies within the next day is marked once. */
+export function periodOfDay(from: string, to: string, workDay: DayInZone): string {
+  const sameDay = daysAfter(from, workDay) === daysAfter(to, workDay);
+  const began = sameDay ? localTime(Date.parse(from), workDay.timeZone) : timeOfDay(from, workDay);
+  return t('day.timeline.period', { from: began, to: timeOfDay(to, workDay) });
+}
+
 /** "Wed 6 Jan", with the year when it is not that of `today`. */
 export const dateLabel = (date: string, today: string) =>
   format(parseISO(`${date}T12:00`), date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');

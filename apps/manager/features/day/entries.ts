@@ -6,7 +6,7 @@ import { describeVisit, type VisitDescription } from '@/features/visits/describe
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/units';
 import type { Tone } from '@/theme';
-import { timeOfDay } from './day-times';
+import { periodOfDay, timeOfDay } from './day-times';
 
 /** One moment or period of a day, as the timeline and the map both show it. */
 export interface Entry {
@@ -34,8 +34,7 @@ const LOOKS = {
 } as const;
 
 function entryOf({ kind, from, to, place, number, visit }: TimelineRow, workDay: WorkDay): Entry {
-  const began = timeOfDay(from, workDay);
-  const when = to ? t('day.timeline.period', { from: began, to: timeOfDay(to, workDay) }) : began;
+  const when = to ? periodOfDay(from, to, workDay) : timeOfDay(from, workDay);
   const common = { kind, place, ...LOOKS[kind] };
   if (visit) {
     const verdict = describeVisit(visit);

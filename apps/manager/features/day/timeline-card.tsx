@@ -1,9 +1,11 @@
 import type { WorkDay } from '@field-team-tracker/core/contract';
 import { router } from 'expo-router';
-import { View } from 'react-native';
-import { Card, IconButton, StatusPill, Text, TimelineRow } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, IconButton, Row, Text, TimelineRow, type IconName } from '@/components';
+import type { VisitDescription } from '@/features/visits/describe-visit';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
+import type { Tone } from '@/theme';
 import { daysAfter } from './day-times';
 import type { Entry } from './entries';
 
@@ -37,7 +39,6 @@ export function TimelineCard({ workDay, entries, selectedId, onShow }: TimelineC
               last={index === entries.length - 1}
               selected={show && id === selectedId}
               onPress={show ?? open}
-              pill={verdict && <StatusPill label={verdict.label} tone={verdict.tone} />}
               trailing={
                 open && (
                   <IconButton
@@ -48,11 +49,7 @@ export function TimelineCard({ workDay, entries, selectedId, onShow }: TimelineC
                 )
               }
             >
-              {verdict?.reason ? (
-                <Text variant="meta" tone="warning">
-                  {verdict.reason}
-                </Text>
-              ) : null}
+              {verdict && <Verdict {...verdict} />}
             </TimelineRow>
           );
         })}
@@ -60,3 +57,26 @@ export function TimelineCard({ workDay, entries, selectedId, onShow }: TimelineC
     </Card>
   );
 }
+
+/** Under the title, not beside it, so that a customer's name has the row's whole width. */
+function Verdict({ label, tone, reason }: VisitDescription) {
+  return (
+    <View style={styles.verdict}>
+      <Row gap={4}>
+        <Icon name={VERDICT_ICONS[tone] ?? 'help-circle'} size={15} tone={tone} />
+        <Text variant="pill" tone={tone}>
+          {label}
+        </Text>
+      </Row>
+      {reason ? <Text variant="meta">{reason}</Text> : null}
+    </View>
+  );
+}
+
+const VERDICT_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  info: 'time',
+};
+
+const styles = StyleSheet.create({ verdict: { gap: 2, paddingTop: 2 } });

@@ -1,11 +1,9 @@
 import { dateSchema } from '@field-team-tracker/core/contract';
-import { SECOND } from '@field-team-tracker/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { reads, useRead, useToday } from '@/api';
-
-const POLL_MS = 15 * SECOND;
+import { POLL_MS } from '@/features/team/freshness';
 
 /** The day that the address names, or else today. One that can still change is kept up to date. */
 export function useDay() {

@@ -42,7 +42,7 @@ export function WorkedDay({ day, workDay, page }: WorkedDayProps) {
         onLayout={({ nativeEvent }) => (mapTop.current = nativeEvent.layout.y)}
       />
       <DayNotices workDay={workDay} pings={day.pings} />
-      <TimeSplitCard day={day} workDay={workDay} />
+      {workDay.minutes > 0 && <TimeSplitCard day={day} workDay={workDay} />}
       <TimelineCard
         workDay={workDay}
         entries={entries}

@@ -113,8 +113,8 @@ export const day = {
     endTime: 'End time',
     endsOpenDay: 'This day is still open. Giving it an end stops its tracking.',
     reason: 'Reason',
-    reasonExample: 'Forgot to end the day',
-    preview: 'Hours change from {{from}} to {{to}}',
+    reasonExample: 'For example: forgot to end the day',
+    preview: 'Makes the day {{to}}, not {{from}}',
     save: 'Save correction',
     saved: 'Times corrected',
     errors: {

@@ -23,6 +23,8 @@ const UI = {
 };
 const PROPERTIES = { isMyLocationEnabled: false, selectionEnabled: false };
 const CENTRED = { x: 0.5, y: 0.5 };
+/** So that the end of a round trip shows above its start. */
+const RAISED = { x: 0.5, y: 1 };
 
 export function GoogleMap(props: EngineProps) {
   const { label, frame, lines, markers, embedded, onTouch, onFailure } = props;
@@ -45,7 +47,7 @@ export function GoogleMap(props: EngineProps) {
           coordinates: toCoordinates(marker.place.lat, marker.place.lng),
           title: marker.label,
           zIndex: LAYER[marker.kind],
-          ...(icon && { icon, anchor: CENTRED }),
+          ...(icon && { icon, anchor: marker.kind === 'end' ? RAISED : CENTRED }),
         };
       }),
     [markers, icons],

@@ -71,6 +71,18 @@
 .map-end::before {
   border-radius: 1.5px;
 }
+/* The end stands on a stem, so that it shows above the start of a round trip. */
+.map-end {
+  translate: 0 -22px;
+}
+.map-end::after {
+  content: '';
+  position: absolute;
+  top: 20px;
+  width: 2px;
+  height: 11px;
+  background: var(--text);
+}
 .map-pin::before {
   border-radius: 50%;
 }
