@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Button, InfoStrip, Screen, SelectField, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { StepFooter } from './step-footer';
-import type { Draft, ImportFlow } from './use-import';
+import { isRequired, type Draft, type ImportFlow } from './use-import';
 
 const EXAMPLE_LENGTH = 60;
 
@@ -55,7 +55,7 @@ export function ColumnsStep({ kind, flow, draft: { upload, preview }, onNext }: 
       />
       <Text color="textSecondary">{t('imports.columns.explanation')}</Text>
       {IMPORT_FIELDS[kind].map((field) => {
-        const required = field === 'name' || kind === 'employees';
+        const required = isRequired(kind, field);
         return (
           <SelectField
             key={field}

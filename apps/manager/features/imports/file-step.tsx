@@ -1,10 +1,10 @@
-import { LIMITS, withCommas, type ImportKind } from '@field-team-tracker/core/contract';
+import { IMPORT_FIELDS, LIMITS, withCommas, type ImportKind } from '@field-team-tracker/core/contract';
 import { View } from 'react-native';
 import { Button, Card, Screen, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { StepFooter } from './step-footer';
-import { MAX_MEGABYTES, type ImportFlow } from './use-import';
+import { isRequired, MAX_MEGABYTES, type ImportFlow } from './use-import';
 
 export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow }) {
   const { t } = useTranslation();
@@ -28,13 +28,18 @@ export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow })
     >
       <Card title={t('imports.file.title')} description={t('imports.file.message', limits)} />
       <Card title={t('imports.file.columns')} description={t('imports.file.anyOrder')}>
-        {Object.entries(t(`imports.file.holds.${kind}`, { returnObjects: true })).map(([header, holds]) => (
-          <View key={header} accessible style={styles.column}>
+        {IMPORT_FIELDS[kind].map((field) => (
+          <View key={field} accessible style={styles.column}>
             <Text variant="label" style={styles.header}>
-              {header}
+              {field}
+              {isRequired(kind, field) && (
+                <Text variant="label" tone="danger">
+                  {' *'}
+                </Text>
+              )}
             </Text>
             <Text color="textSecondary" style={styles.holds}>
-              {holds}
+              {t(`imports.file.holds.${field}`)}
             </Text>
           </View>
         ))}
@@ -51,6 +56,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  header: { width: 104 },
+  header: { minWidth: 104 },
   holds: { flex: 1 },
 }));

@@ -21,6 +21,8 @@ const AFFECTED: Record<ImportKind, Area[]> = {
   employees: ['employees', 'team', 'attention'],
 };
 
+export const isRequired = (kind: ImportKind, field: ImportField) => kind === 'employees' || field === 'name';
+
 interface Upload {
   name: string;
   bytes: ArrayBuffer;
