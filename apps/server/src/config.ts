@@ -13,6 +13,13 @@ const number = (min: number, max: number, whole = true) => {
     .refine((value) => value >= min && value <= max && (!whole || Number.isInteger(value)), error);
 };
 
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith('/0'));
+const namesProxies = (setting: string) =>
+  /^(true|false|\d+)$/.test(setting) ||
+  setting.split(',').every((part) => proxyAddress.safeParse(part.trim()).success);
+
 /** A server that only its own machine can reach knows its address. */
 const isLocalOnly = ({ HOST, TRUST_PROXY = 'false' }: { HOST: string; TRUST_PROXY?: string }) =>
   ['127.0.0.1', '::1', 'localhost'].includes(HOST) && TRUST_PROXY === 'false';
@@ -35,7 +42,10 @@ const settingsSchema = z
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
     /** Whose X-Forwarded headers to believe: `true` for the nearest proxy, a count of proxies, or their addresses. */
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(namesProxies, 'must be true, a count of proxies, or addresses such as 10.0.0.0/8')
+      .optional(),
     /** Where people reach the server. Links in mail are built from it. */
     PUBLIC_URL: address(/^https?$/, 'https://team.example.com'),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),

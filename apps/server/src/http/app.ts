@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyServerOptions } from 'fastify';
@@ -60,7 +61,10 @@ export async function buildApp(config: Config, db: Database, options: AppOptions
 function tlsOptions({ TLS_CERT, TLS_KEY }: Config): object {
   if (!TLS_CERT || !TLS_KEY) return {};
   try {
-    return { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } };
+    const https = { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) };
+    // Throws unless they are a certificate and its key.
+    createSecureContext(https);
+    return { https };
   } catch (error) {
     throw new SetupError(`Cannot read TLS_CERT or TLS_KEY: ${(error as Error).message}.`);
   }
