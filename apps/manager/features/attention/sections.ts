@@ -4,7 +4,7 @@ export const SECTIONS = ['offline', 'notStarted', 'followUps'] as const;
 export type Section = (typeof SECTIONS)[number];
 export type Counts = Record<Section, number>;
 
-export const SECTION_TONES = { offline: 'danger', notStarted: 'warning', followUps: 'info' } as const;
+export const SECTION_TONES = { offline: 'danger', notStarted: 'warning', followUps: 'brand' } as const;
 
 /** A person or a customer to call. */
 export type Concern = { [Kind in Section]: { kind: Kind; item: Attention[Kind][number] } }[Section];

@@ -34,7 +34,7 @@ export function describeLastSeen(lastSeenAt: string, { now, stale, timeZone }: F
   return t('team.lastSeen', { when: minutes < 1 ? t('team.justNow') : formatDuration(minutes) });
 }
 
-/** A header's subline: "Acme · updated 10:42". */
+/** A header's subline: "Updated 10:42 · Acme". The time leads, since a long name is cut short. */
 export function useUpdatedLine(answeredAt: string | undefined): string {
   const { name, timeZone } = useCompany();
   if (!answeredAt) return name;

@@ -18,6 +18,8 @@ interface TeamListProps {
 }
 
 const AT_TOP = 20;
+/** Every drawn row is drawn again when a filter changes, so few are kept out of sight. */
+const DRAW_DISTANCE = 120;
 
 const idOf = (person: Live) => person.employeeId;
 
@@ -40,6 +42,7 @@ export function TeamList({ everyone, shown, view, freshness, empty }: TeamListPr
       ref={list}
       testID="team-list"
       data={heldIds ? inHeldOrder(heldIds, everyone, shown) : shown}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={idOf}
       onScroll={({ nativeEvent }) => holdWhileScrolled(nativeEvent.contentOffset.y)}
       empty={empty}

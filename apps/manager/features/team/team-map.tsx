@@ -1,11 +1,12 @@
 import { withCommas, type Live } from '@field-team-tracker/core/contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { EmptyState, Text } from '@/components';
+import { EmptyState, Row, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { MapView, type MapMarker } from '@/platform/map';
 import { makeStyles } from '@/theme';
+import markerColors from '@/theme/markers.json';
 import { nameWithStatus } from './describe-person';
 import type { TeamView } from './roster';
 
@@ -22,7 +23,8 @@ function markerOf(person: Live, stale: boolean): MapMarker | [] {
   return {
     kind: 'person',
     id: employeeId,
-    status,
+    // Grey, so that an old status cannot pass for a live one.
+    status: stale ? 'ended' : status,
     place: { lat: lastLat, lng: lastLng },
     label: nameWithStatus(person, stale),
     caption: name.split(' ')[0],
@@ -32,7 +34,8 @@ function markerOf(person: Live, stale: boolean): MapMarker | [] {
 export function TeamMap({ shown, view, stale, onShowList }: TeamMapProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const markers = shown.flatMap((person) => markerOf(person, stale));
+  // Reversed, so that whoever needs attention is drawn last, on top.
+  const markers = shown.flatMap((person) => markerOf(person, stale)).reverse();
   if (markers.length === 0) {
     return (
       <EmptyState
@@ -55,14 +58,34 @@ export function TeamMap({ shown, view, stale, onShowList }: TeamMapProps) {
         onMarkerPress={openDay}
         style={styles.map}
       />
-      <Text variant="meta" align="center" tabular>
-        {t('team.map.shown', { shown: withCommas(markers.length), total: withCommas(shown.length) })}
-      </Text>
+      <Row wrap justify="space-between" style={styles.legend}>
+        {stale ? <Text variant="meta">{t('team.map.lastKnown')}</Text> : <StatusKey />}
+        <Text variant="meta" tabular>
+          {t('team.map.shown', { shown: withCommas(markers.length), total: withCommas(shown.length) })}
+        </Text>
+      </Row>
     </View>
+  );
+}
+
+function StatusKey() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row wrap gap={10}>
+      {(['moving', 'stationary', 'offline'] as const).map((status) => (
+        <Row key={status} gap={4}>
+          <View style={[styles.dot, { backgroundColor: markerColors[status] }]} />
+          <Text variant="meta">{t(`day.status.${status}`)}</Text>
+        </Row>
+      ))}
+    </Row>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   page: { flex: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
   map: { flex: 1, borderWidth: 1, borderColor: colors.hairline, borderRadius: radius.card },
+  legend: { rowGap: 0 },
+  dot: { width: 12, height: 12, borderWidth: 1, borderColor: markerColors.ring, borderRadius: radius.round },
 }));

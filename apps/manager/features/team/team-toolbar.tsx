@@ -13,7 +13,7 @@ interface TeamToolbarProps {
   onChange: (changes: Partial<TeamView>) => void;
 }
 
-const STATUSES: Status[] = ['offline', 'not_started', 'moving', 'stationary', 'ended'];
+const STATUSES: Status[] = ['offline', 'moving', 'stationary', 'not_started', 'ended'];
 const ORDERS: Order[] = ['attention', 'name'];
 
 export function TeamToolbar({ view, counts, sortable, onChange }: TeamToolbarProps) {

@@ -1,5 +1,5 @@
 export const team = {
-  updated: '{{company}} · updated {{time}}',
+  updated: 'Updated {{time}} · {{company}}',
   search: 'Search by name or code',
   filters: {
     offline: 'Offline',
@@ -30,7 +30,8 @@ export const team = {
   },
   map: {
     label: 'Map of the people who are working',
-    shown: '{{shown}} of {{total}} on the map',
+    shown: '{{shown}} of {{total}} shown',
+    lastKnown: 'Last known positions',
     nobody: 'Nobody on the map',
     toList: 'Back to the list',
     nobodyWhy: 'People appear here only during a work day, once their phone has sent a position.',
