@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { foldText } from '@field-team-tracker/core/text';
 import { sql } from 'kysely';
-import { isPostgres } from '../../db/dialect';
 import type { Database } from '../../db/schema';
 import { invalid } from '../../http/errors';
 import { asOwner, type MemberCaller } from '../account/sessions';
 import { eraseStep } from './deletion-steps';
+import { emptyLog, rewriteFile } from './deletion-traces';
 
 /** Long enough for other requests, and for another process that waits for the file, to get a turn. */
 const PAUSE_MS = 2;
@@ -24,25 +24,18 @@ export const closeCompany = (caller: MemberCaller, typedName: string, now: numbe
       .execute();
   });
 
-/** SQLite's log keeps old copies of pages. It cannot be emptied while another process, such as a backup, reads it. */
-async function emptyLog(db: Database): Promise<boolean> {
-  if (isPostgres(db)) return true;
-  type Outcome = { busy: number; log: number; checkpointed: number };
-  const succeeds = async (mode: 'passive' | 'truncate') => {
-    const { rows } = await sql<Outcome>`pragma wal_checkpoint(${sql.raw(mode)})`.execute(db);
-    return rows.every(({ busy, log, checkpointed }) => !busy && log === checkpointed);
-  };
-  // Only the second waits for readers, and every request would wait with it.
-  return (await succeeds('passive')) && succeeds('truncate');
-}
-
 export function companyEraser(db: Database) {
   // The last run may have ended between an erasure and emptying the log.
   let logIsClean = false;
   let stopped = false;
 
   async function erase(companyKey: number, goOn = () => true): Promise<void> {
-    while (goOn() && (await eraseStep(db, companyKey))) await sleep(PAUSE_MS);
+    while (await eraseStep(db, companyKey)) {
+      if (!goOn()) return;
+      await sleep(PAUSE_MS);
+    }
+    logIsClean = false;
+    await rewriteFile(db);
     logIsClean = await emptyLog(db);
   }
 
