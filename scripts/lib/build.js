@@ -10,26 +10,31 @@ export const SERVER_BUNDLE = inRoot('dist/cli.js');
 const BROWSER_BUILD = inRoot('dist/app');
 const COMMON_SOURCES = ['package.json', 'package-lock.json', 'packages/core', 'scripts/lib/build.js'];
 
+/** `outfile` must be inside the project, to find the native modules. */
+export async function bundleServer(outfile) {
+  const { build } = await import('esbuild');
+  const { dependencies: natives } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
+  await build({
+    absWorkingDir: inRoot(),
+    entryPoints: ['apps/server/src/cli/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: [...Object.keys(natives), 'pg-native'],
+    // Bundled CommonJS libraries still call require() for Node's own modules.
+    banner: {
+      js: "#!/usr/bin/env node\nconst require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+    },
+  });
+}
+
 export function buildServer() {
   const sources = [...COMMON_SOURCES, 'apps/server'];
   return buildIfStale({ name: 'server', sources, output: SERVER_BUNDLE }, async () => {
     announce('Building the server');
-    const { build } = await import('esbuild');
-    const { dependencies: natives } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
-    await build({
-      absWorkingDir: inRoot(),
-      entryPoints: ['apps/server/src/cli/main.ts'],
-      outfile: SERVER_BUNDLE,
-      bundle: true,
-      platform: 'node',
-      target: 'node20',
-      format: 'esm',
-      external: [...Object.keys(natives), 'pg-native'],
-      // Bundled CommonJS libraries still call require() for Node's own modules.
-      banner: {
-        js: "#!/usr/bin/env node\nconst require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-      },
-    });
+    await bundleServer(SERVER_BUNDLE);
   });
 }
 
