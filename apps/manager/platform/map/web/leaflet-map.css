@@ -14,7 +14,7 @@
   background: radial-gradient(var(--grid) 1px, transparent 1.5px) 0 0 / 16px 16px;
 }
 .map-dark .map-tiles {
-  filter: invert(1) hue-rotate(180deg) brightness(0.85) saturate(0.5);
+  filter: invert(1) hue-rotate(180deg) contrast(0.8) saturate(0.6);
 }
 
 .map-route {
