@@ -9,6 +9,7 @@ import type { Database } from '../db/schema';
 import { FEATURES } from '../features';
 import { VERSION } from '../version';
 import { guardRoutes } from './access';
+import { drainOnClose } from './drain';
 import { sendError } from './error-handler';
 import { notFound } from './errors';
 import type { App } from './routes';
@@ -38,6 +39,7 @@ export async function buildApp(config: Config, db: Database, options: AppOptions
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   guardRoutes(app);
+  drainOnClose(app);
 
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(swagger, {
