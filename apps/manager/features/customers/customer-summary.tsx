@@ -18,9 +18,7 @@ export function CustomerSummary({ customer }: { customer: Customer }) {
   const today = useToday();
   const pin = pinOf(customer);
   const lastVisit = lastVisitAt && dateLabel(localDate(Date.parse(lastVisitAt), timeZone), today);
-  const followUp = followUpDate
-    ? describeFollowUp(followUpDate, today)
-    : { text: t('customers.detail.noFollowUp') };
+  const followUp = followUpDate && dateLabel(followUpDate, today);
   return (
     <>
       <IdentityCard
@@ -28,12 +26,22 @@ export function CustomerSummary({ customer }: { customer: Customer }) {
         phone={phone}
         pill={<TagPill tag={tag} />}
         facts={[
-          { label: t('customers.fields.assignee'), value: assigneeName ?? t('customers.unassigned') },
+          { label: t('customers.fields.followUp'), value: followUp ?? t('customers.detail.noFollowUp') },
           { label: t('customers.detail.lastVisit'), value: lastVisit ?? t('customers.detail.never') },
         ]}
       />
       <Card>
-        <MetaLine icon="calendar-outline" {...followUp} />
+        {followUpDate && followUpDate <= today ? (
+          <InfoStrip icon="calendar-outline" {...describeFollowUp(followUpDate, today)} />
+        ) : null}
+        <MetaLine
+          icon="person-outline"
+          text={
+            assigneeName
+              ? t('customers.detail.assignedTo', { name: assigneeName })
+              : t('customers.unassigned')
+          }
+        />
         {phone ? <MetaLine icon="call-outline" text={formatPhone(phone)} /> : null}
         {address ? <MetaLine icon="location-outline" text={address} /> : null}
         {pin ? (

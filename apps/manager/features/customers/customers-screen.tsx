@@ -54,7 +54,7 @@ export function CustomersScreen() {
       title={t('common.tabs.customers')}
       onRefresh={() => refreshAreas('customers', 'notes')}
       actions={[
-        { ...importCsv, icon: 'document-attach-outline' },
+        { ...importCsv, icon: 'cloud-upload-outline' },
         { ...add, icon: 'add-outline' },
       ]}
       toolbar={

@@ -10,6 +10,7 @@ import { canShowMap, MapView, type MapMarker } from '@/platform/map';
 import { radius } from '@/theme';
 import type { CustomerForm } from './customer-form';
 import { PinSheet } from './pin-sheet';
+import { useHasStreets } from './use-has-streets';
 import type { Pin } from './use-pin';
 
 function PinPreview({ lat, lng }: LatLng) {
@@ -33,6 +34,7 @@ function PinPreview({ lat, lng }: LatLng) {
 export function PinSection({ form, pin }: { form: CustomerForm; pin: Pin }) {
   const { t } = useTranslation();
   const { visitRadiusM } = useCompany();
+  const hasStreets = useHasStreets();
   const {
     field: { ref },
     fieldState,
@@ -93,7 +95,7 @@ export function PinSection({ form, pin }: { form: CustomerForm; pin: Pin }) {
       />
       {pin.place && (
         <>
-          <PinPreview {...pin.place} />
+          {hasStreets && <PinPreview {...pin.place} />}
           <Button variant="link" label={t('customers.pin.remove')} onPress={() => pin.setText('')} />
         </>
       )}

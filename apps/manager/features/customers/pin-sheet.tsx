@@ -2,11 +2,12 @@ import type { LatLng } from '@field-team-tracker/core/route';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reads, usePagedRead } from '@/api';
-import { Button, Sheet, SkeletonRows, Text } from '@/components';
+import { Button, InfoStrip, Sheet, SkeletonRows, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { PinPicker } from '@/platform/map';
 import { radius } from '@/theme';
 import { formatPin, pinOf } from './customer-form';
+import { useHasStreets } from './use-has-streets';
 
 interface PinSheetProps {
   value: LatLng | null;
@@ -18,6 +19,7 @@ interface PinSheetProps {
 export function PinSheet({ value, onChange, onClose }: PinSheetProps) {
   const { t } = useTranslation();
   const [place, setPlace] = useState(value);
+  const hasStreets = useHasStreets();
   const others = usePagedRead(reads.customers(), { enabled: !value });
   const waitsForOthers = !place && !others.data && others.fetchStatus === 'fetching';
   const use = () => {
@@ -32,7 +34,11 @@ export function PinSheet({ value, onChange, onClose }: PinSheetProps) {
       onClose={onClose}
       footer={<Button label={t('customers.pin.use')} disabled={!place} onPress={use} />}
     >
-      <Text color="textSecondary">{t('customers.pin.sheetHint')}</Text>
+      {hasStreets ? (
+        <Text color="textSecondary">{t('customers.pin.sheetHint')}</Text>
+      ) : (
+        <InfoStrip tone="warning" icon="map-outline" text={t('customers.pin.noStreets')} />
+      )}
       {waitsForOthers ? (
         <SkeletonRows rows={1} />
       ) : (

@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n';
 export function useEmployeeForm(employee?: EmployeeFields) {
   return useForm({
     resolver: zodResolver(employeeFieldsSchema.extend({ phone: typedPhoneSchema(employee?.phone) })),
-    defaultValues: {
+    values: {
       name: employee?.name ?? '',
       phone: employee ? formatPhone(employee.phone) : '',
       code: employee?.code ?? '',

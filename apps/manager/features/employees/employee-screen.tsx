@@ -25,10 +25,11 @@ export function EmployeeScreen() {
 function EditEmployee({ employee }: { employee: Employee }) {
   const { t } = useTranslation();
   const { id, name, code, phone, active, hasHistory } = employee;
-  // Changes are told from what the form opened with, whatever a reload brings meanwhile.
-  const [opened] = useState(employee);
+  // The form follows reloads only until something is typed; changes are told from that point.
+  const [opened, setOpened] = useState(employee);
   const form = useEmployeeForm(opened);
   const { isDirty } = form.formState;
+  if (!isDirty && opened !== employee) setOpened(employee);
   const leave = useDiscardGuard(isDirty);
   const { submit, submitting, formError } = useSubmit(form, async (values) => {
     const body = changedFields(opened, values);

@@ -43,7 +43,7 @@ export function EmployeesScreen() {
       variant="plain"
       title={t('employees.title')}
       actions={[
-        { ...importCsv, icon: 'document-attach-outline' },
+        { ...importCsv, icon: 'cloud-upload-outline' },
         { ...add, icon: 'add-outline' },
       ]}
       toolbar={

@@ -27,7 +27,15 @@ function PairingCode({ code, expiresAt }: OneUseCode) {
       <Text variant="meta" color="textSecondary">
         {t('employees.pairing.code')}
       </Text>
-      <Text selectable testID="pairing-code" variant="display" tone="brand" align="center" tabular>
+      <Text
+        selectable
+        testID="pairing-code"
+        variant="display"
+        maxFontSizeMultiplier={1.3}
+        tone="brand"
+        align="center"
+        tabular
+      >
         {code}
       </Text>
       <Text variant="meta" color="textSecondary" align="center">

@@ -1,13 +1,12 @@
 import type { Employee } from '@field-team-tracker/core/contract';
 import { foldText } from '@field-team-tracker/core/text';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 const LOOKS_LIKE_PHONE = /^[\d\s()+.-]+$/;
 const SHORTEST_PHONE_SEARCH = 4;
 
 /** Those whose name or code holds every word typed, or whose number holds the digits. */
-export function useEmployeeSearch(employees: Employee[] | undefined, typed: string): Employee[] {
-  const search = useDeferredValue(typed);
+export function useEmployeeSearch(employees: Employee[] | undefined, search: string): Employee[] {
   const index = useMemo(
     () =>
       (employees ?? []).map((employee) => ({

@@ -17,7 +17,7 @@ export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow })
       footer={
         <StepFooter flow={flow}>
           <Button
-            icon="document-attach-outline"
+            icon="cloud-upload-outline"
             label={t('imports.file.choose')}
             loading={flow.busy}
             disabled={!flow.online}

@@ -1,6 +1,6 @@
 import type { Note } from '@field-team-tracker/core/contract';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, EmptyState, List, QueryView, Row, Screen, StatusPill, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
@@ -51,7 +51,7 @@ export function ReviewsScreen() {
             paging={reviews}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ReviewRow note={item} />}
-            ListHeaderComponent={<Row style={styles.top} />}
+            ListHeaderComponent={<View style={styles.top} />}
             empty={
               <EmptyState
                 icon="checkmark-done-outline"

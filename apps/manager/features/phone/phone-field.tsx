@@ -14,6 +14,7 @@ function hintFor(typed: string) {
   const reading = readPhone(typed);
   if (!reading.ok) return t('employees.phone.hint');
   const phone = formatPhone(reading.phone);
+  if (phone === typed) return t('employees.phone.hint');
   return t(reading.extension ? 'employees.phone.savedWithoutExtension' : 'employees.phone.savedAs', {
     phone,
   });

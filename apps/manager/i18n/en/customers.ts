@@ -5,7 +5,7 @@ export const customers = {
   tags: { lead: 'Lead', active: 'Active', inactive: 'Inactive', lost: 'Lost' },
   unassigned: 'Unassigned',
   locationUnknown: 'Location unknown',
-  followUp: { on: 'Follow up {{date}}', today: 'Follow up today', overdue: 'Overdue since {{date}}' },
+  followUp: { on: 'Follow up {{date}}', today: 'Follow up today', overdue: 'Follow-up overdue: {{date}}' },
   fields: {
     name: 'Name',
     address: 'Address',
@@ -36,9 +36,10 @@ export const customers = {
     preview: 'Map of the customer’s pin',
     noResult: 'No result for this address. Drop a pin on the map, or type the coordinates.',
     noResultNoMap: 'No result for this address. Type or paste the coordinates.',
-    stale: 'The address changed, but the pin is still at the old place.',
+    stale: 'The pin is still at the old address.',
     sheetTitle: 'Place the pin',
     sheetHint: 'Zoom in, and drag the map until the pin is on the customer’s door.',
+    noStreets: 'This server has no street map. For an exact pin, paste coordinates from a maps app instead.',
     use: 'Use this place',
     askKeep: {
       title: 'Keep the old pin?',
@@ -47,7 +48,7 @@ export const customers = {
       cancel: 'Change the pin',
     },
     askMissing: {
-      title: 'Address not found',
+      title: 'No pin found for this address',
       message: 'Without a pin, visits to this customer can’t be verified.',
       confirm: 'Save without a pin',
       cancel: 'Drop a pin',
@@ -55,10 +56,10 @@ export const customers = {
   },
   detail: {
     title: 'Customer',
-    details: 'Details',
     lastVisit: 'Last visit',
     never: 'None yet',
-    noFollowUp: 'No follow-up planned',
+    noFollowUp: 'None planned',
+    assignedTo: 'Assigned to {{name}}',
     addPin: 'Add pin',
     noPin: 'Location unknown, so visits can’t be verified.',
     notSaved: 'Connection needed. This will load when you’re back online.',

@@ -14,7 +14,7 @@ export const employees = {
     title: 'Details',
     name: 'Name',
     code: 'Employee code',
-    codeHint: 'Your own staff number or initials, different for each person.',
+    codeHint: 'A staff number or initials, used by nobody else.',
   },
   phone: {
     label: 'Phone',
@@ -24,7 +24,8 @@ export const employees = {
   },
   pairing: {
     title: 'Pair their phone',
-    explanation: 'They appear live on Team once the companion app on their phone has been given a code.',
+    explanation:
+      'The companion app on their phone needs a one-use code before it can record their work days.',
     pairedTitle: 'Phone paired',
     pairedExplanation: 'For a new phone, pair again. The old one stops reporting when the new code is used.',
     get: 'Get pairing code',
@@ -33,7 +34,7 @@ export const employees = {
     instructions: 'Ask {{name}} to open the companion app and enter this server address and code.',
     server: 'Server address',
     code: 'Pairing code',
-    expiry: 'Works once, until {{time}}. It isn’t shown again.',
+    expiry: 'Works once, until {{time}}.\nIt isn’t shown again.',
   },
   deactivate: {
     action: 'Deactivate employee',

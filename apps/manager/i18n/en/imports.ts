@@ -50,7 +50,7 @@ export const imports = {
     countryHint: 'Used for numbers that don’t start with + and a country code.',
     firstRows: 'First rows',
     nothingValid: 'No row can be imported. Check the columns and the country, or mend the file.',
-    noPins: 'No coordinates are imported. Visits to these customers can’t be verified until each has a pin.',
+    noPins: 'With no coordinates, visits can’t be verified until each customer gets a pin.',
     willSkip: 'Will be skipped',
     customers_one: 'Import 1 customer',
     customers_other: 'Import {{total}} customers',

@@ -15,8 +15,8 @@ export const notes = {
   marked: 'Marked reviewed',
   reviews: {
     title: 'Reviews',
-    waiting_one: '1 flagged note is waiting',
-    waiting_other: '{{count}} flagged notes are waiting',
+    waiting_one: '1 flagged note waiting',
+    waiting_other: '{{count}} flagged notes waiting',
     replied: 'Replied',
     emptyTitle: 'Nothing to review',
     emptyMessage: 'When an employee flags a note about a customer, it waits for you here.',
