@@ -4,7 +4,7 @@ import type { Database } from '../../db/schema';
 
 // SQLite overwrites erased rows, but old copies of them linger in two places.
 
-/** Every request waits while the file is rewritten, which at this size is under a second. */
+/** Every request waits while the file is rewritten, which at this size takes about a second. */
 const MOST_BYTES_REWRITTEN = 64 * 2 ** 20;
 
 /** A row that was moved to another page can leave a copy in the unused part of its old one. */
