@@ -52,7 +52,9 @@ export function advanceProgress(progress: DayProgress, record: DayRecord, pings:
   for (const ping of pings) {
     progress.pingCount += 1;
     progress.lastPingAt = ping.t;
-    const run = runs.find(({ from, to }) => ping.t >= from && ping.t <= (to ?? Infinity));
+    const run = runs.find(
+      ({ from, to }) => ping.t >= from && ping.t <= (to ?? record.nextStartAt ?? Infinity),
+    );
     if (!run) continue;
 
     const standsUnended = run.to !== null || ping.t <= record.notEndedAfter;

@@ -18,6 +18,8 @@ export interface DayRecord {
   correctedStart?: number;
   /** `through` is the last start at the time. Work that began after it is not cut off. */
   correctedEnd?: { at: number; through: number };
+  /** The next day's counted start, where a correction could make the two overlap. Nothing later counts here. */
+  nextStartAt?: number;
 }
 
 export const firstOf = (stretches: readonly Stretch[]) => stretches[0] as Stretch;
@@ -49,7 +51,15 @@ export function joined(stretches: readonly Stretch[]): Stretch[] {
 }
 
 /** The unbroken runs of work that count, with corrections applied. Only the last can be unended. */
-export function countedRuns({ stretches, correctedStart, correctedEnd }: DayRecord): Stretch[] {
+export function countedRuns(record: DayRecord): Stretch[] {
+  const { nextStartAt = Infinity } = record;
+  // A call that arrives after a correction may fall on the wrong side of it.
+  return correctedRuns(record)
+    .filter(({ from }, index) => index === 0 || from < nextStartAt)
+    .map(({ from, to }) => ({ from, to: to === null ? null : Math.max(from, Math.min(to, nextStartAt)) }));
+}
+
+function correctedRuns({ stretches, correctedStart, correctedEnd }: DayRecord): Stretch[] {
   const runs = joined(correctedEnd ? endingAt(stretches, correctedEnd) : stretches);
   if (correctedStart === undefined) return runs;
   const [first = lastOf(runs), ...rest] = runs.filter(({ to }) => to === null || to > correctedStart);

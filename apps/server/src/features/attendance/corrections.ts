@@ -5,7 +5,7 @@ import { toIso, toIsoOrNull } from '@field-team-tracker/core/time';
 import type { CompanyDb } from '../../db/company-db';
 import { invalid } from '../../http/errors';
 import type { MemberCaller } from '../account/sessions';
-import { reworkDay } from '../day/rework-day';
+import { keepApart, reworkDay } from '../day/rework-day';
 import { loadDay, loadDayAfter, loadDaysBefore, type StoredDay } from '../day/stored-days';
 import { readWorkDay } from './work-days';
 
@@ -20,13 +20,15 @@ export const correctDay = (member: MemberCaller, workDayId: string, form: NewCor
 
     const day = await loadDay(db, key);
     const times = { startAt: instantOf(form.startAt), endAt: instantOf(form.endAt) };
-    const problem = correctionProblem(day, times, await neighboursOf(db, day, now), now);
+    const { previous, ...bounds } = await neighboursOf(db, day, now);
+    const problem = correctionProblem(day, times, bounds, now);
     if (problem) throw invalid(problem.field, problem.message);
 
     const { startAt: originalStartAt, endAt: originalEndAt } = figuresOf(day.record, day.progress, now);
     const correction = { id, reason, originalStartAt, originalEndAt, ...times, createdAt: now };
     await db.insert('corrections', { workDayKey: key, authorKey: member.memberKey, ...correction }).execute();
     await reworkDay(db, day, withCorrection(day.record, times), now);
+    if (previous) await keepApart(db, previous, day, now);
     return readWorkDay(db, key, now);
   });
 
@@ -35,6 +37,7 @@ async function neighboursOf(db: CompanyDb, { employeeKey, record }: StoredDay, n
   const [previous] = await loadDaysBefore(db, employeeKey, from - 1);
   const next = await loadDayAfter(db, employeeKey, from);
   return {
+    previous,
     previousUntil: previous && figuresOf(previous.record, previous.progress, now).countedUntil,
     nextFrom: next && figuresOf(next.record, next.progress, now).startAt,
   };

@@ -14,7 +14,7 @@ import type { CompanyDb } from '../../db/company-db';
 import { toFlag } from '../../db/schema';
 import { notPaired, refused } from '../../http/errors';
 import { readWorkDay } from '../attendance/work-days';
-import { reworkDay } from '../day/rework-day';
+import { keepApart, reworkDay } from '../day/rework-day';
 import {
   IS_LATEST,
   loadDay,
@@ -62,7 +62,11 @@ export const startDay = (
             employee.id,
             now,
           );
-    if (previous && previous !== home) await handOver(db, previous, day, at, now);
+    if (previous && previous !== home) {
+      await handOver(db, previous, day, at, now);
+      await keepApart(db, previous, day, now);
+    }
+    if (next && next !== home) await keepApart(db, day, next, now);
     return readWorkDay(db, day.key, now);
   });
 

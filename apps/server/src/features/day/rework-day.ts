@@ -1,5 +1,7 @@
 import {
   advanceProgress,
+  countedRuns,
+  firstOf,
   startProgress,
   type DayPing,
   type DayRecord,
@@ -41,4 +43,17 @@ export async function reworkDay(
     .where('workDayKey', '=', day.key)
     .execute();
   await judgeVisits(db, day);
+}
+
+/** Where a correction could make two days overlap, the earlier one stops at the start of the later. */
+export async function keepApart(
+  db: CompanyDb,
+  earlier: StoredDay,
+  later: StoredDay,
+  now: number,
+): Promise<void> {
+  const { record } = earlier;
+  const mayOverlap = record.correctedEnd !== undefined || later.record.correctedStart !== undefined;
+  const nextStartAt = mayOverlap ? firstOf(countedRuns(later.record)).from : undefined;
+  if (nextStartAt !== record.nextStartAt) await reworkDay(db, earlier, { ...record, nextStartAt }, now);
 }
