@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY } from '@field-team-tracker/core/time';
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../src/db/sqlite';
 import { findSession } from '../src/features/account/sessions';
@@ -49,35 +50,47 @@ test('a deleted company leaves no row in any table, and its neighbour keeps all'
   expect((await signIn(server, doomed.owner.email)).status).toBe(401);
 });
 
-test.skipIf(onPostgres())("SQLite's file and log keep none of its text, even from shared pages", async () => {
-  const [doomed, neighbour] = [await busyCompany('vanishing'), await busyCompany('staying')];
-  const companies = [
-    { ...doomed, word: 'vanishing ' },
-    { ...neighbour, word: 'staying ' },
-  ];
-  // Rows that grow and shrink are moved between pages, which leaves stale copies of them.
-  await server.app.db.transaction().execute(async (db) => {
-    for (let row = 0; row < 6000; row += 1) {
-      const { key: companyKey, word } = companies[row % 2];
-      const name = `${(row * 7919) % 10_007} ${word}`;
-      const text = (salt) => ({ address: word.repeat(salt % 23), searchText: word.repeat(salt % 17) });
-      await db
-        .insertInto('customers')
-        .values({ id: `c${row}`, companyKey, name, sortName: name, tag: 'lead', ...text(row) })
-        .execute();
-      await db
-        .updateTable('customers')
-        .set(text(row * 31))
-        .where('id', '=', `c${row - 2 * (row % 499)}`)
-        .execute();
-    }
-  });
-  expect(filesHolding('vanishing')).not.toEqual([]);
-  await doomed.remove();
-  for (const text of ['vanishing', doomed.owner.email, doomed.manager.email])
-    expect(filesHolding(text)).toEqual([]);
-  expect(filesHolding('staying')).not.toEqual([]);
-});
+/** Pads the file past the size that is rewritten whole, as years of pings would. */
+async function growFile() {
+  await sql`create table padding as select 0 as companyKey, zeroblob(70000000)`.execute(server.app.db);
+  onTestFinished(() => sql`drop table padding`.execute(server.app.db));
+}
+
+test.skipIf(onPostgres()).each(['small', 'large'])(
+  'a %s SQLite file and its log keep none of its text',
+  async (size) => {
+    if (size === 'large') await growFile();
+    const [doomed, neighbour] = [await busyCompany('vanishing'), await busyCompany('staying')];
+    const companies = [
+      { ...doomed, word: 'vanishing ' },
+      { ...neighbour, word: 'staying ' },
+    ];
+    // Rows that grow and shrink are moved between pages, which leaves stale copies of them.
+    await server.app.db.transaction().execute(async (db) => {
+      for (let row = 0; row < 6000; row += 1) {
+        const { key: companyKey, word } = companies[row % 2];
+        const name = `${(row * 7919) % 10_007} ${word}`;
+        const text = (salt) => ({ address: word.repeat(salt % 23), searchText: word.repeat(salt % 17) });
+        await db
+          .insertInto('customers')
+          .values({ id: `${size}${row}`, companyKey, name, sortName: name, tag: 'lead', ...text(row) })
+          .execute();
+        await db
+          .updateTable('customers')
+          .set(text(row * 31))
+          .where('id', '=', `${size}${row - 2 * (row % 499)}`)
+          .execute();
+      }
+    });
+    expect(filesHolding('vanishing')).not.toEqual([]);
+    const kept = await neighbour.rows();
+    await doomed.remove();
+    expect(await neighbour.rows()).toEqual(kept);
+    for (const text of ['vanishing', doomed.owner.email, doomed.manager.email])
+      expect(filesHolding(text)).toEqual([]);
+    expect(filesHolding('staying')).not.toEqual([]);
+  },
+);
 
 test.skipIf(onPostgres())(
   'a backup that is reading puts off emptying the log, and holds nothing up',
