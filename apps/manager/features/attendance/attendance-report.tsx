@@ -52,7 +52,7 @@ export function AttendanceReport({ filter, onChoosePerson }: AttendanceReportPro
             ListHeaderComponent={
               <>
                 <AttendanceTotals totals={totals} grouping={grouping} onGroup={setGrouping} />
-                <ZoneNote at={firstDay.startAt} timeZone={firstDay.timeZone} />
+                {grouping === 'byDay' && <ZoneNote at={firstDay.startAt} timeZone={firstDay.timeZone} />}
               </>
             }
             renderItem={({ item, index, target }) => (

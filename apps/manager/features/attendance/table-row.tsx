@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Row, StatusPill, Text, Touchable } from '@/components';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { t } from '@/i18n';
@@ -21,6 +21,7 @@ interface CellsProps {
 function Cells({ label, cells, heading = false }: CellsProps) {
   const styles = useStyles();
   const narrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={!narrow && styles.inline}>
       <Text
@@ -32,7 +33,7 @@ function Cells({ label, cells, heading = false }: CellsProps) {
       >
         {label}
       </Text>
-      <View style={styles.inline}>
+      <View style={[styles.inline, narrow && styles.wrapped]}>
         {cells.map(({ column, width, text }, index) => (
           <Text
             key={column}
@@ -41,7 +42,7 @@ function Cells({ label, cells, heading = false }: CellsProps) {
             weight={heading || column === 'hours' ? 'semibold' : 'regular'}
             color={heading ? 'brand' : column === 'hours' ? 'text' : 'textSecondary'}
             align={narrow && index === 0 ? 'left' : 'right'}
-            style={narrow ? { flex: width } : { width }}
+            style={{ width: width * fontScale, flexGrow: narrow ? width : 0 }}
           >
             {text}
           </Text>
@@ -107,5 +108,6 @@ const useStyles = makeStyles(({ colors, tones, radius, size, space }) => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   inline: { flexDirection: 'row', alignItems: 'center' },
+  wrapped: { flexWrap: 'wrap' },
   grow: { flex: 1, paddingRight: space.xs },
 }));

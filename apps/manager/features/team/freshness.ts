@@ -1,6 +1,8 @@
 import { MINUTE, SECOND } from '@field-team-tracker/core/time';
+import { useMemo } from 'react';
 import { useCompany, useIsOnline, useNow } from '@/api';
 import { describeMoment } from '@/features/connection/moment';
+import { zoneNote } from '@/features/day/day-times';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/units';
 
@@ -23,7 +25,8 @@ export function useFreshness(answeredAt: string | undefined): Freshness {
   const online = useIsOnline();
   const { timeZone } = useCompany();
   const age = answeredAt ? Math.abs(now - Date.parse(answeredAt)) : 0;
-  return { now, stale: !online || age > STALE_AFTER_MS, timeZone };
+  const stale = !online || age > STALE_AFTER_MS;
+  return useMemo(() => ({ now, stale, timeZone }), [now, stale, timeZone]);
 }
 
 /** "last seen 20 min". A stale answer gives the time of day, since the person may have been seen since. */
@@ -38,5 +41,9 @@ export function describeLastSeen(lastSeenAt: string, { now, stale, timeZone }: F
 export function useUpdatedLine(answeredAt: string | undefined): string {
   const { name, timeZone } = useCompany();
   if (!answeredAt) return name;
-  return t('team.updated', { company: name, time: describeMoment(Date.parse(answeredAt), timeZone) });
+  const time = describeMoment(Date.parse(answeredAt), timeZone);
+  if (!zoneNote({ startAt: answeredAt, timeZone })) return t('team.updated', { company: name, time });
+  // Read against another zone's clock, a fresh answer would look hours old.
+  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  return t('team.updatedInZone', { time, city });
 }

@@ -8,6 +8,7 @@ export interface TeamView {
   search: string;
   status: Status | null;
   order: Order;
+  onMap: boolean;
 }
 
 const LOW_BATTERY_PCT = 20;

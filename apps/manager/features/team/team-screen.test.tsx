@@ -1,7 +1,6 @@
 import { nativeMap, phone as device } from '@/test/native-maps';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { openURL } from 'expo-linking';
-import { RefreshControl } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 import {
   act,
   currentPath,
@@ -17,11 +16,6 @@ import {
   startApp,
   waitFor,
 } from '@/test';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openURL: jest.fn(async () => true),
-}));
 
 const ping = (minutes, fields = {}) => ({
   t: minutesAgo(minutes),
@@ -58,9 +52,10 @@ test('a row gives the status, last seen and warnings, calls, and opens the day',
   expect(await screen.findByLabelText('Attention, 2')).toBeVisible();
 
   await press('Offline, 1');
-  expect(screen.queryByText('Ben Okafor')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Ben Okafor')).toBeNull());
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await press('Call Asha Rao');
-  expect(openURL).toHaveBeenCalledWith(`tel:${employee.phone}`);
+  expect(Linking.openURL).toHaveBeenCalledWith(`tel:${employee.phone}`);
   fireEvent.press(asha);
   await waitFor(() => expect(currentPath()).toBe(`/day/${employee.id}`));
 });

@@ -1,13 +1,12 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { reads, useRead } from '@/api';
 import { QueryView, Screen, type HeaderAction } from '@/components';
 import { useTranslation } from '@/i18n';
 import { canShowMap } from '@/platform/map';
 import { POLL_MS, useFreshness, useUpdatedLine } from './freshness';
-import { agedTo, arrange, countByStatus, matching, type TeamView } from './roster';
-import { NobodyMatches, NoEmployees } from './team-empty';
-import { TeamList } from './team-list';
-import { TeamMap } from './team-map';
+import { agedTo, countByStatus, matching, type TeamView } from './roster';
+import { NoEmployees } from './team-empty';
+import { TeamPeople } from './team-people';
 import { TeamToolbar } from './team-toolbar';
 
 export function TeamScreen() {
@@ -15,36 +14,23 @@ export function TeamScreen() {
   const query = useRead(reads.live(), { pollMs: POLL_MS });
   const team = query.data;
   const freshness = useFreshness(team?.now);
-  const [view, setView] = useState<TeamView>({ search: '', status: null, order: 'attention' });
-  const [onMap, setOnMap] = useState(false);
-  const changeView = (changes: Partial<TeamView>) => setView((before) => ({ ...before, ...changes }));
-
-  const everyone = team && !freshness.stale ? agedTo(freshness.now, team) : (team?.items ?? []);
-  const found = matching(view.search, everyone);
-  const shown = arrange(found, view);
-
-  const hasPeople = everyone.length > 0;
-  const viewSwitch: HeaderAction = {
-    icon: onMap ? 'list-outline' : 'map-outline',
-    label: t(onMap ? 'team.showList' : 'team.showMap'),
-    onPress: () => setOnMap(!onMap),
-  };
-  const toolbar = (
-    <TeamToolbar view={view} counts={countByStatus(found)} sortable={!onMap} onChange={changeView} />
+  const everyone = useMemo(
+    () => (team && !freshness.stale ? agedTo(freshness.now, team) : (team?.items ?? [])),
+    [team, freshness],
   );
+  const hasPeople = everyone.length > 0;
 
-  function renderPeople() {
-    if (!hasPeople) return <NoEmployees />;
-    if (onMap && shown.length > 0)
-      return <TeamMap shown={shown} view={view} stale={freshness.stale} onShowList={viewSwitch.onPress} />;
-    const nobody = (
-      <NobodyMatches
-        cause={found.length === 0 ? 'search' : 'status'}
-        onClear={() => changeView({ search: '', status: null })}
-      />
-    );
-    return <TeamList everyone={everyone} shown={shown} view={view} freshness={freshness} empty={nobody} />;
-  }
+  const [view, setView] = useState<TeamView>({ search: '', status: null, order: 'attention', onMap: false });
+  const changeView = useCallback(
+    (changes: Partial<TeamView>) => setView((before) => ({ ...before, ...changes })),
+    [],
+  );
+  const counts = countByStatus(matching(view.search, everyone));
+  const mapSwitch: HeaderAction = {
+    icon: view.onMap ? 'list-outline' : 'map-outline',
+    label: t(view.onMap ? 'team.showList' : 'team.showMap'),
+    onPress: () => changeView({ onMap: !view.onMap }),
+  };
 
   return (
     <Screen
@@ -52,12 +38,18 @@ export function TeamScreen() {
       variant="plain"
       title={t('common.tabs.team')}
       subline={useUpdatedLine(team?.now)}
-      actions={hasPeople && canShowMap() ? [viewSwitch] : []}
-      toolbar={hasPeople && toolbar}
+      actions={hasPeople && canShowMap() ? [mapSwitch] : []}
+      toolbar={hasPeople && <TeamToolbar view={view} counts={counts} onChange={changeView} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} padded>
-        {renderPeople}
+        {() =>
+          hasPeople ? (
+            <TeamPeople everyone={everyone} view={view} freshness={freshness} onChangeView={changeView} />
+          ) : (
+            <NoEmployees />
+          )
+        }
       </QueryView>
     </Screen>
   );

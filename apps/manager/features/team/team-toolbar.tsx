@@ -8,15 +8,13 @@ import type { Order, TeamView } from './roster';
 interface TeamToolbarProps {
   view: TeamView;
   counts: Record<Status, number>;
-  /** A map has no order to choose. */
-  sortable: boolean;
   onChange: (changes: Partial<TeamView>) => void;
 }
 
 const STATUSES: Status[] = ['offline', 'moving', 'stationary', 'not_started', 'ended'];
 const ORDERS: Order[] = ['attention', 'name'];
 
-export function TeamToolbar({ view, counts, sortable, onChange }: TeamToolbarProps) {
+export function TeamToolbar({ view, counts, onChange }: TeamToolbarProps) {
   const { t } = useTranslation();
   const [choosingOrder, setChoosingOrder] = useState(false);
   return (
@@ -28,7 +26,7 @@ export function TeamToolbar({ view, counts, sortable, onChange }: TeamToolbarPro
           placeholder={t('team.search')}
           style={styles.search}
         />
-        {sortable && (
+        {!view.onMap && (
           <IconButton
             icon="swap-vertical-outline"
             variant="tinted"

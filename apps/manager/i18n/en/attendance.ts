@@ -29,8 +29,8 @@ export const attendance = {
   break: 'Break {{duration}}',
   empty: {
     title: 'No work days',
-    everyone: 'Nobody started a day on these dates.',
-    chosen: 'The people you chose started no day on these dates.',
+    everyone: 'Nobody started a day on these dates. Try other dates.',
+    chosen: 'The people you chose started no day on these dates. Try other dates or people.',
   },
   export: { action: 'Export CSV', failed: 'The file couldn’t be saved on this device.' },
 } as const;

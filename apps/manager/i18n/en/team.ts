@@ -1,5 +1,6 @@
 export const team = {
   updated: 'Updated {{time}} · {{company}}',
+  updatedInZone: 'Updated {{time}}, {{city}} time',
   search: 'Search by name or code',
   filters: {
     offline: 'Offline',

@@ -21,7 +21,7 @@ export const visits = {
     unverifiedDetail: 'Too far, too short, no GPS, no pin, or still ongoing',
     when: '{{date}}, {{time}} · {{measures}}',
     empty: 'No visits',
-    emptyDates: 'No customer visit was recorded on these dates.',
-    emptyFiltered: 'No visit on these dates matches the filters.',
+    emptyDates: 'No customer visit was recorded on these dates. Try other dates.',
+    emptyFiltered: 'No visit on these dates matches the filters. Try fewer of them.',
   },
 } as const;
