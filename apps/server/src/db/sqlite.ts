@@ -15,11 +15,21 @@ import { IN_MEMORY, SetupError } from '../config';
 
 export const sqliteFileIn = (folder: string) => join(folder, 'field-team-tracker.sqlite');
 
+/** This one statement fails at once if another process is making the file. A transaction waits its turn. */
+function switchToWal(file: Sqlite.Database, tries = 5): void {
+  try {
+    file.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (tries === 1 || (error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;
+    switchToWal(file.exec('begin immediate; commit'), tries - 1);
+  }
+}
+
 function openFile(folder: string): Sqlite.Database {
   try {
     if (folder !== IN_MEMORY) mkdirSync(folder, { recursive: true, mode: 0o700 });
     const file = new Sqlite(folder === IN_MEMORY ? IN_MEMORY : sqliteFileIn(folder), { timeout: 10_000 });
-    file.pragma('journal_mode = WAL');
+    switchToWal(file);
     // In WAL mode nothing less syncs every commit.
     file.pragma('synchronous = FULL');
     file.pragma('foreign_keys = ON');
