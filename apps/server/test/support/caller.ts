@@ -8,7 +8,7 @@ export function callerOf(app, token) {
       status: reply.statusCode,
       headers: reply.headers,
       text: reply.body,
-      body: isJson ? reply.json() : undefined,
+      body: isJson && reply.body ? reply.json() : undefined,
     };
   }
 
