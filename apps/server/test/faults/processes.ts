@@ -1,0 +1,56 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { bundleServer } from '../../../../scripts/lib/build.js';
+import { inRoot } from '../../../../scripts/lib/run.js';
+import { callerOf } from '../support';
+import { newCompany } from '../support/company';
+
+/** Gives `launch`, which starts the real program. A bundle starts several times faster than the source. */
+export function useProgram() {
+  const bundle = inRoot('node_modules/.cache', `server-${randomUUID()}.mjs`);
+  beforeAll(() => bundleServer(bundle));
+  afterAll(() => rmSync(bundle, { force: true }));
+
+  return async function launch(settings, wrapper = []) {
+    const [program, ...args] = [...wrapper, process.execPath, bundle, 'serve'];
+    const env = { PATH: process.env.PATH, PORT: '0', LATE_DATA_DAYS: '4000', ...settings };
+    const child = spawn(program, args, { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    const exited = once(child, 'exit').then(([code, signal]) => signal ?? code);
+    const stop = (signal) => (child.kill(signal), exited);
+    onTestFinished(() => stop('SIGKILL'));
+
+    const url = await new Promise((resolve, reject) => {
+      createInterface(child.stdout).on('line', (line) => {
+        const [, address] = /(http:\S+)\/app\/$/.exec(line) ?? [];
+        if (address) resolve(address);
+      });
+      exited.then((code) => reject(new Error(`The server stopped with ${code}.`)));
+    });
+    return { url, pid: child.pid, stop };
+  };
+}
+
+/** The usual test callers, over HTTP. Setting `url` sends those already made to another process. */
+export function clientOf({ url }) {
+  async function inject({ method, url: path, payload, headers }) {
+    const isJson = typeof payload === 'object';
+    const answer = await fetch(client.url + path, {
+      method,
+      body: isJson ? JSON.stringify(payload) : payload,
+      headers: { ...(isJson && { 'content-type': 'application/json' }), ...headers },
+    });
+    const body = await answer.text();
+    const json = () => JSON.parse(body);
+    return { statusCode: answer.status, headers: Object.fromEntries(answer.headers), body, json };
+  }
+  const client = {
+    url,
+    caller: (token) => callerOf({ inject }, token),
+    newCompany: () => newCompany(client),
+  };
+  return client;
+}
