@@ -4,7 +4,7 @@ import * as firstTables from './migrations/0001-first-tables';
 import type { Database } from './schema';
 
 /** Only ever added to: a released migration is never edited. */
-const MIGRATIONS: Record<string, Migration> = { '0001-first-tables': firstTables };
+export const MIGRATIONS: Record<string, Migration> = { '0001-first-tables': firstTables };
 
 /** Runs in one locked transaction, so that processes may start together. */
 export async function migrate(db: Database): Promise<void> {
