@@ -66,6 +66,12 @@ test('the timeline and the map show each other, and a visit leads to its custome
 
   await button(page, 'Show everything').click();
   await expect(page.locator('.map-focus')).toHaveCount(0);
+  // A marker also answers while the map is partly scrolled out of sight.
+  await expect(async () => {
+    // The wheel is ignored until the page has finished gliding to the map.
+    await page.mouse.wheel(0, 60);
+    await expect(page.getByTestId('map')).not.toBeInViewport({ ratio: 0.9, timeout: 1000 });
+  }).toPass();
   await button(page, 'Stop 1: Corner Shop').click();
   await expect(timeline.getByRole('button', { pressed: true })).toContainText('Corner Shop');
 

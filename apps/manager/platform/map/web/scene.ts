@@ -40,6 +40,8 @@ export function createScene(element: HTMLElement, options: SceneOptions) {
       .zoom({ position: 'bottomright', zoomInTitle: t('map.zoomIn'), zoomOutTitle: t('map.zoomOut') })
       .addTo(map);
   }
+  // Leaflet's own way of taking the focus scrolls a half-hidden map from under the pointer, and the click is lost.
+  element.addEventListener('mousedown', () => element.focus({ preventScroll: true }), { capture: true });
   map.on('moveend', () => onMove(map.getCenter()));
 
   const ground = L.layerGroup().addTo(map);
