@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { useGoBack } from '@/navigation/use-go-back';
 import { space } from '@/theme';
+import { useZoneNote } from './company-time';
 import { CustomerSummary } from './customer-summary';
 import { DeleteButton } from './delete-button';
 import { PagedSection } from './paged-section';
@@ -20,6 +21,7 @@ export function CustomerScreen() {
   const { t } = useTranslation();
   const { customerId, noteId } = useLocalSearchParams<{ customerId: string; noteId?: string }>();
   const goBack = useGoBack();
+  const zone = useZoneNote();
   const query = useRead(reads.customer(customerId));
   const visits = usePagedRead(reads.visits({ customerId, limit: VISITS_AT_A_TIME }));
   const notes = useCustomerNotes(customerId, noteId);
@@ -36,6 +38,7 @@ export function CustomerScreen() {
     <Screen
       variant="form"
       title={t('customers.detail.title')}
+      subline={zone}
       actions={query.data ? [edit] : []}
       onRefresh={() => refreshAreas('customers', 'visits', 'notes')}
       scrollRef={page}

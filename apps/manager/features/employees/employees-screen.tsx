@@ -1,5 +1,7 @@
+import type { Employee } from '@field-team-tracker/core/contract';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useEmployees } from '@/api';
 import { ChipRow, EmptyState, FilterChip, List, QueryView, Screen, SearchBox } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -19,6 +21,8 @@ export function EmployeesScreen() {
   const found = useEmployeeSearch(query.data, search);
   const inGroup = (group: Group) => (group === 'all' ? found : found.filter((one) => stateOf(one) === group));
   const hasAny = Boolean(query.data?.length);
+  const list = useRef<FlashListRef<Employee>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, shown]);
 
   const add = { label: t('employees.add'), onPress: () => router.push(routes.addEmployee()) };
   const importCsv = { label: t('imports.open'), onPress: () => router.push(routes.importEmployees()) };
@@ -69,8 +73,7 @@ export function EmployeesScreen() {
       <QueryView query={query} padded>
         {() => (
           <List
-            // A new search starts at the top.
-            key={`${shown} ${search}`}
+            ref={list}
             data={inGroup(shown)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <EmployeeRow employee={item} />}

@@ -1,10 +1,10 @@
 import type { Employee, OneUseCode } from '@field-team-tracker/core/contract';
-import { localDate, localTime, SECOND } from '@field-team-tracker/core/time';
+import { SECOND } from '@field-team-tracker/core/time';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { http, reads, useCompany, useOnlineAction, useRead, useServerAddress, useToday } from '@/api';
+import { http, reads, useOnlineAction, useRead, useServerAddress } from '@/api';
 import { Button, Card, InfoStrip, Text } from '@/components';
-import { dateLabel } from '@/features/day/day-times';
+import { useDateAndTime, useZoneNote } from '@/features/customers/company-time';
 import { useTranslation } from '@/i18n';
 import { makeStyles } from '@/theme';
 
@@ -13,9 +13,7 @@ const WATCH_MS = 3 * SECOND;
 function PairingCode({ code, expiresAt }: OneUseCode) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { timeZone } = useCompany();
-  const expiry = Date.parse(expiresAt);
-  const time = `${dateLabel(localDate(expiry, timeZone), useToday())}, ${localTime(expiry, timeZone)}`;
+  const time = [useDateAndTime(expiresAt), useZoneNote()].filter(Boolean).join(' · ');
   return (
     <View style={styles.panel}>
       <Text variant="meta" color="textSecondary">

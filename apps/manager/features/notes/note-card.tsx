@@ -1,15 +1,15 @@
 import type { Note } from '@field-team-tracker/core/contract';
 import { View } from 'react-native';
 import { Avatar, Card, Row, StatusPill, Text } from '@/components';
+import { useDateAndTime } from '@/features/customers/company-time';
 import { useTranslation } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { ReplyBox } from './reply-box';
-import { useWrittenAt } from './use-written-at';
 
 export function NoteCard({ note, highlighted }: { note: Note; highlighted: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const writtenAt = useWrittenAt(note);
+  const writtenAt = useDateAndTime(note.createdAt);
   return (
     <Card testID="note" style={highlighted && styles.highlighted}>
       <Row>

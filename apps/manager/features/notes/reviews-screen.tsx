@@ -2,15 +2,15 @@ import type { Note } from '@field-team-tracker/core/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card, EmptyState, List, QueryView, Row, Screen, StatusPill, Text } from '@/components';
+import { useDateAndTime, useZoneNote } from '@/features/customers/company-time';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { space } from '@/theme';
 import { useReviews } from './use-review-count';
-import { useWrittenAt } from './use-written-at';
 
 function ReviewRow({ note }: { note: Note }) {
   const { t } = useTranslation();
-  const writtenAt = useWrittenAt(note);
+  const writtenAt = useDateAndTime(note.createdAt);
   return (
     <Card
       edge="brand"
@@ -37,11 +37,12 @@ export function ReviewsScreen() {
   const { t } = useTranslation();
   const reviews = useReviews();
   const count = reviews.data?.total;
+  const zone = useZoneNote();
   return (
     <Screen
       variant="plain"
       title={t('notes.reviews.title')}
-      subline={count ? t('notes.reviews.waiting', { count }) : undefined}
+      subline={count ? [t('notes.reviews.waiting', { count }), zone].filter(Boolean).join(' · ') : undefined}
       onRefresh={reviews.refetch}
     >
       <QueryView query={reviews} padded>
