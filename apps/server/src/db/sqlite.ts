@@ -8,10 +8,9 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
-  type SqliteDatabase,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { IN_MEMORY, SetupError } from '../config';
+import { reusingStatements } from './sqlite-statements';
 
 export const sqliteFileIn = (folder: string) => join(folder, 'field-team-tracker.sqlite');
 
@@ -29,6 +28,10 @@ function openFile(folder: string): Sqlite.Database {
   try {
     if (folder !== IN_MEMORY) mkdirSync(folder, { recursive: true, mode: 0o700 });
     const file = new Sqlite(folder === IN_MEMORY ? IN_MEMORY : sqliteFileIn(folder), { timeout: 10_000 });
+    // Each ping in a commit changes two pages of its own. Small pages mean less to sync, and a long log lets
+    // one copy back into the file serve many changes to a page.
+    file.pragma('page_size = 2048');
+    file.pragma('wal_autocheckpoint = 8000');
     switchToWal(file);
     // In WAL mode nothing less syncs every commit.
     file.pragma('synchronous = FULL');
@@ -39,20 +42,6 @@ function openFile(folder: string): Sqlite.Database {
   } catch (error) {
     throw new SetupError(`Cannot open the database in ${folder}: ${(error as Error).message}.`);
   }
-}
-
-function reusingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (sql) => file.prepare(sql),
-  });
-  return {
-    prepare: (sql) => statements.memo(sql),
-    close: () => file.close(),
-    get inTransaction() {
-      return file.inTransaction;
-    },
-  };
 }
 
 /** Takes the write lock at once. A transaction that asked for it later would fail if another process had it. */

@@ -51,5 +51,7 @@ function leastTelling(trail: Trail, scale: number): number {
 }
 
 function metresApart(a: Crumb, b: Crumb, scale: number): number {
-  return Math.sqrt((a[1] - b[1]) ** 2 + ((a[2] - b[2]) * scale) ** 2) * METRES_PER_UNIT;
+  const north = a[1] - b[1];
+  const east = (a[2] - b[2]) * scale;
+  return Math.sqrt(north * north + east * east) * METRES_PER_UNIT;
 }
