@@ -10,7 +10,13 @@ const postgres = { ...api, name: 'postgres', globalSetup: 'apps/server/test/supp
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...timeouts, name: 'units', include: ['{packages/core,apps/server}/src/**/*.test.ts'] } },
+      {
+        test: {
+          ...timeouts,
+          name: 'units',
+          include: ['{packages/core,apps/server}/src/**/*.test.ts', 'guards/*.test.ts'],
+        },
+      },
       { test: { ...api, name: 'sqlite' } },
       ...(findPostgres() ? [{ test: postgres }] : []),
     ],

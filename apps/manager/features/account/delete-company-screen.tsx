@@ -1,3 +1,4 @@
+import { foldText } from '@field-team-tracker/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -10,18 +11,13 @@ import { routes } from '@/navigation/routes';
 import { AccountForm } from './account-form';
 import { useDeletion } from './use-deletion';
 
-/** Leaves out what a keyboard changes or the eye cannot see: case, curly apostrophes, extra spaces. */
-const asRead = (name: string) =>
-  name.normalize().trim().toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ');
-
 export function DeleteCompanyScreen() {
   const { t } = useTranslation();
   const { role } = useMember();
   const { name } = useCompany();
   const typedName = z
     .string()
-    .refine((typed) => asRead(typed) === asRead(name), t('account.deleteCompany.mismatch'))
-    .transform(() => name);
+    .refine((typed) => foldText(typed) === foldText(name), t('account.deleteCompany.mismatch'));
   const form = useForm({ resolver: zodResolver(z.object({ name: typedName })), defaultValues: { name: '' } });
   const submission = useDeletion(form, '/company', t('account.deleteCompany.done'));
   if (role !== 'owner') return <Redirect href={routes.profile()} />;

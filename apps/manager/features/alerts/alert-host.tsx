@@ -5,7 +5,8 @@ import { useTranslation } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import { openAlert, useAlerts } from './use-alerts';
 
-const ABOVE_TABS = 70;
+// It stays, so it keeps clear of Back, the main button and the tabs.
+const BELOW_HEADER = 78;
 
 const LOOKS = {
   offline: { icon: 'cloud-offline-outline', tone: 'danger' },
@@ -24,7 +25,7 @@ export function AlertHost() {
   if (!alert) return null;
   const { icon, tone } = LOOKS[alert.kind];
   return (
-    <View testID="alert-toast" style={[styles.toast, { bottom: ABOVE_TABS + insets.bottom }]}>
+    <View testID="alert-toast" style={[styles.toast, { top: BELOW_HEADER + insets.top }]}>
       <Card flush edge={tone}>
         <Row gap={0} align="flex-start">
           <Touchable
@@ -64,7 +65,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     width: '92%',
     maxWidth: 480,
     borderRadius: radius.card,
-    boxShadow: `0px 6px 24px ${colors.scrim}`,
+    boxShadow: `0px 8px 24px -6px ${colors.scrim}`,
   },
   message: { flex: 1, flexDirection: 'row', gap: 10, padding: space.md, paddingRight: 0 },
   words: { flex: 1 },

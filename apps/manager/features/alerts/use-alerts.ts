@@ -11,7 +11,11 @@ export function openAlert({ customerId, noteId, employeeId, date }: Alert) {
   void refreshAreas('attention', 'day', 'notes');
   if (customerId) router.push(routes.customer(customerId, noteId ?? undefined));
   else if (employeeId) router.push(routes.employeeDay(employeeId, date ?? undefined));
-  else router.dismissTo(routes.attention());
+  else {
+    // From a screen above the tabs, navigating alone would stack a second set of them.
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(routes.attention());
+  }
 }
 
 async function showBySystem(alert: Alert): Promise<boolean> {

@@ -1,8 +1,9 @@
+import type { Company } from '@field-team-tracker/core/contract';
 import { format } from 'date-fns/format';
 import { setDay } from 'date-fns/setDay';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useCompany } from '@/api';
+import { http, useCompany, useOnlineAction } from '@/api';
 import { Button, Card, ChipRow, FilterChip, FormTimeField, InfoStrip, Row, Screen } from '@/components';
 import { useSettingsForm } from '@/features/more/use-settings-form';
 import { useTranslation } from '@/i18n';
@@ -19,10 +20,14 @@ interface CardProps {
 export function WorkingDaysScreen() {
   const { t } = useTranslation();
   const company = useCompany();
+  const reload = useOnlineAction(async () => (await http.get<Company>('/company')).data);
   const { form, submit, submitting, formError } = useSettingsForm({
     schema: scheduleFormSchema,
     saved: scheduleOf(company),
-    toEdit: (changes, before) => ({ kind: 'changeCompany', body: scheduleChanges(changes, before, company) }),
+    async toEdit(changes, before) {
+      const latest = reload.online ? await reload.run().catch(() => company) : company;
+      return { kind: 'changeCompany', body: scheduleChanges(changes, before, latest) };
+    },
     closeWhenSaved: true,
   });
   return (

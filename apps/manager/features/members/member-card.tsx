@@ -17,15 +17,17 @@ export function MemberCard({ colleague }: { colleague: Colleague }) {
   const isMe = colleague.uid === me.uid;
   const { name, email, role } = isMe ? me : colleague;
   return (
-    <Card testID={`member-${email}`}>
-      <Row gap={space.md}>
+    <Card>
+      <Row gap={space.md} align="flex-start">
         <Avatar name={name} />
-        <View style={styles.fill}>
-          <Text variant="title">{name}</Text>
+        <View style={styles.words}>
+          <Row wrap gap={space.xs} justify="space-between">
+            <Text variant="title" style={styles.name}>
+              {name}
+            </Text>
+            <StatusPill label={t(`members.roles.${role}`)} tone={role === 'owner' ? 'brand' : 'neutral'} />
+          </Row>
           <Text variant="meta">{isMe ? t('members.you', { email }) : email}</Text>
-        </View>
-        <View style={styles.role}>
-          <StatusPill label={t(`members.roles.${role}`)} tone={role === 'owner' ? 'brand' : 'neutral'} />
         </View>
       </Row>
       {me.role === 'owner' && !isMe && (
@@ -50,7 +52,7 @@ function ChangeButton({ colleague, change }: { colleague: Colleague; change: key
     const confirmed = await confirm({
       title: t(`members.${change}.title`, { name }),
       message: t(`members.${change}.message`),
-      confirmLabel: action,
+      confirmLabel: t(`members.${change}.confirm`),
       destructive: change === 'remove',
     });
     if (confirmed) call.start(undefined, () => showToast(t(`members.${change}.done`, { name })));
@@ -70,7 +72,7 @@ function ChangeButton({ colleague, change }: { colleague: Colleague; change: key
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  role: { alignSelf: 'flex-start' },
+  words: { flex: 1, gap: 2 },
+  name: { flexShrink: 1 },
   action: { flexGrow: 1 },
 });

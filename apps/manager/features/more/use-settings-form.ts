@@ -9,7 +9,7 @@ interface Settings<Typed extends FieldValues, Parsed extends FieldValues> {
   schema: z.ZodType<Parsed, Typed>;
   /** What is saved now. The form follows it until something is typed. */
   saved: Typed & DefaultValues<Typed>;
-  toEdit: (changes: Partial<Parsed>, before: Typed) => Edit;
+  toEdit: (changes: Partial<Parsed>, before: Typed) => Edit | Promise<Edit>;
   closeWhenSaved?: boolean;
 }
 
@@ -33,7 +33,7 @@ export function useSettingsForm<Typed extends FieldValues, Parsed extends FieldV
     const typed = form.getValues();
     const changed = changedFields(before, typed);
     const changes = Object.fromEntries(Object.entries(parsed).filter(([name]) => name in changed));
-    showSaved(await saveEdit(toEdit(changes as Partial<Parsed>, before)));
+    showSaved(await saveEdit(await toEdit(changes as Partial<Parsed>, before)));
     if (closeWhenSaved) leave();
     else form.reset(typed);
   });

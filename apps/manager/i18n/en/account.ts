@@ -23,7 +23,7 @@ export const account = {
   },
   deleteAccount: {
     title: 'Delete account',
-    summary: 'Erases you. The company’s records stay.',
+    summary: 'Erases your details, not the company’s.',
     explanation:
       'Your name, email, password and settings are erased, and you’re signed out everywhere. The company keeps its records, where your replies and corrections will show “former member”.',
     submit: 'Delete my account',

@@ -1,7 +1,6 @@
 export const alerts = {
   title: 'Alerts',
-  whileRunning:
-    'Alerts arrive only while this app is running. No push service is used, so a closed app is not woken.',
+  whileRunning: 'Alerts arrive only while the app is running. A closed app is not woken.',
   kindsTitle: 'Tell me when',
   kinds: {
     offline: { label: 'Someone goes offline', description: 'At most once a day for each person' },
@@ -20,7 +19,7 @@ export const alerts = {
     save: 'Save quiet hours',
   },
   permission: {
-    unasked: 'Notifications aren’t allowed yet',
+    unasked: 'Notifications not allowed yet',
     denied: 'Alerts off in system settings',
     unavailable: 'Notifications aren’t available here',
     inAppOnly: 'Alerts show inside the app instead.',

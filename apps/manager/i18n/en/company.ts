@@ -21,7 +21,7 @@ export const company = {
     visitRadiusM: { label: 'Visit radius', explanation: 'How close to the customer a person must come.' },
     minVisitMinutes: { label: 'Minimum visit', explanation: 'How long a visit must last.' },
     lowOffline:
-      'A phone at rest reports every {{minutes}} minutes. Set this low, it will show people as offline while they are simply with a customer.',
+      'A phone at rest reports every {{minutes}} minutes. With a limit this low, people can show as offline while they are with a customer.',
   },
   days: {
     title: 'Working days',

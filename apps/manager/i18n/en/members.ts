@@ -7,18 +7,21 @@ export const members = {
   actionOn: '{{action}}: {{name}}',
   promote: {
     action: 'Make owner',
+    confirm: 'Yes, make owner',
     title: 'Make {{name}} an owner?',
     message: 'They’ll be able to remove anyone, including you, and to delete the company.',
     done: '{{name}} is now an owner',
   },
   demote: {
     action: 'Make manager',
+    confirm: 'Yes, make manager',
     title: 'Make {{name}} a manager?',
     message: 'They’ll no longer be able to change this list or delete the company.',
     done: '{{name}} is now a manager',
   },
   remove: {
     action: 'Remove',
+    confirm: 'Yes, remove',
     title: 'Remove {{name}}?',
     message:
       'Their account is deleted and they’re signed out at once. Their replies and corrections will show “former member”.',

@@ -26,7 +26,7 @@ export const privacy = {
   },
   erase: {
     title: 'How to erase it',
-    account: 'Delete account, in Profile, erases you.',
+    account: 'Delete account, in Profile, erases your own details.',
     company: 'Delete company, for owners, erases everything. Until then, work days and locations are kept.',
     backups: 'Backups and exported files remain until whoever made them deletes them.',
     open: 'Open Profile',

@@ -1,0 +1,37 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative, sep } from 'node:path';
+import { expect, test } from 'vitest';
+import { inRoot } from '../scripts/lib/run.js';
+
+const APP = inRoot('apps/manager');
+const NOT_SHIPPED = /^(node_modules|test|dist|android|ios|\..*)$|\.test\./;
+
+const sourcesUnder = (folder) =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SHIPPED.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? sourcesUnder(join(folder, entry.name)) : join(folder, entry.name),
+    )
+    .filter((file) => /\.[jt]sx?$/.test(file));
+
+const filesWith = (pattern) =>
+  sourcesUnder(APP)
+    .filter((file) => pattern.test(readFileSync(file, 'utf8')))
+    .map((file) => relative(APP, file).replaceAll(sep, '/'));
+
+test('the app never asks Expo, Apple or Google for a push token', () => {
+  const remotePush =
+    /getExpoPushToken|getDevicePushToken|AutoServerRegistration|AutoRegistration|ServerRegistrationModule|subscribeToTopic/;
+  expect(filesWith(remotePush)).toEqual([]);
+});
+
+test('each library that could call out is reached through one file, which keeps it from doing so', () => {
+  expect(filesWith(/(from |require\(|import[ (])['"]expo-notifications/)).toEqual([
+    'platform/push/notifications.ts',
+  ]);
+  expect(filesWith(/['"]@react-native-community\/netinfo/)).toEqual(['api/reachability.ts']);
+});
+
+test('the app never asks a browser for its location', () => {
+  expect(filesWith(/geolocation|\.locate\(/)).toEqual([]);
+});
