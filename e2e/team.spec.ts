@@ -62,7 +62,8 @@ test('the chip turns offline between polls, by the server’s clock', async ({ p
   await openApp();
   await expect(card(page, 'Asha Rao')).toContainText(/stationary.*last seen 14 min/);
 
-  await page.route('**/live', () => undefined);
+  // Either answer would set the app's clock back to the real server's.
+  await page.route(/\/(live|attention)$/, () => undefined);
   await page.clock.fastForward(43 * SECOND);
   await expect(card(page, 'Asha Rao')).toContainText(/offline.*last seen 15 min/);
 });
