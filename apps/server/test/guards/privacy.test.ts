@@ -74,7 +74,7 @@ test('with default settings, a tour of the API opens no connection and logs no s
 
 /** PostgreSQL's error quotes the row that it refused. */
 async function refuseWrites(db) {
-  for (const name of (await tableNames(db)).filter((name) => name !== 'attempts')) {
+  for (const name of await tableNames(db)) {
     const statements = onPostgres()
       ? [`alter table "${name}" add check (false) not valid`]
       : ['insert', 'update'].map(
