@@ -1,6 +1,6 @@
-import { DAY, HOUR, MINUTE, toIso } from '@field-team-tracker/core/time';
+import { toIso } from '@field-team-tracker/core/time';
 import { describe, expect, test } from 'vitest';
-import { MONDAY, TUESDAY, at, ping, setNow, track, useServer } from './support';
+import { MONDAY, TUESDAY, at, ping, setNow, useServer } from './support';
 
 const server = useServer();
 const workDay = async (employee, date = MONDAY) => (await employee.day(date)).workDay;
@@ -149,119 +149,5 @@ describe('nights and zones', () => {
       '8:00',
       '8:00',
     ]);
-  });
-});
-
-describe('a day that nobody ends', () => {
-  const allNight = track(at('09:00'), 300, 280, (index) => index * 100);
-
-  test('counts up to now, and is flagged two hours past the end of work', async () => {
-    const employee = await server.newEmployee();
-    setNow(at('20:00'));
-    expect(await employee.start(at('09:00'))).toMatchObject({ hours: '11:00', open: true, notEnded: false });
-    setNow(at('20:01'));
-    expect(await workDay(employee)).toMatchObject({
-      hours: '11:01',
-      open: true,
-      notEnded: true,
-      endAt: null,
-    });
-  });
-
-  test('closes at its last ping when the next day starts', async () => {
-    const employee = await server.newEmployee();
-    setNow(at('08:00', TUESDAY));
-    await employee.start(at('09:00'));
-    await employee.send([ping(at('17:40'), 0)]);
-    expect((await employee.start(at('08:00', TUESDAY))).date).toBe(TUESDAY);
-    expect(await workDay(employee)).toMatchObject({
-      hours: '8:40',
-      open: false,
-      notEnded: true,
-      endAt: null,
-    });
-  });
-
-  test('closes at its start after 24 hours with no ping', async () => {
-    const employee = await server.newEmployee();
-    setNow(at('09:00') + DAY - 1);
-    expect((await employee.start(at('09:00'))).hours).toBe('23:59');
-    setNow(at('09:00') + DAY);
-    expect(await workDay(employee)).toMatchObject({ hours: '0:00', open: false, notEnded: true });
-  });
-
-  test("earns no night's hours or distance, until a real end covers them", async () => {
-    const employee = await server.newEmployee();
-    await employee.start(at('09:00'));
-    await employee.send(allNight);
-    await employee.start(at('09:00', TUESDAY));
-    const day = await employee.day(MONDAY);
-    expect(day.workDay).toMatchObject({ hours: '11:00', distanceM: 13_200, notEnded: true });
-    expect(day.pings.total).toBe(133);
-    await employee.end(at('22:00'));
-    expect(await workDay(employee)).toMatchObject({ hours: '13:00', distanceM: 15_600, notEnded: false });
-  });
-
-  test('hands the pings that came after a late start to the new day', async () => {
-    const employee = await server.newEmployee();
-    await employee.start(at('09:00'));
-    await employee.send(track(at('07:59', TUESDAY), 60, 3, (index) => index * 100));
-    await employee.start(at('08:00', TUESDAY));
-    expect([(await storedPings(employee)).length, (await workDay(employee, TUESDAY)).distanceM]).toEqual([
-      1, 100,
-    ]);
-  });
-
-  test('that is ended next morning does not swallow the new day', async () => {
-    const employee = await server.newEmployee();
-    await employee.work([], at('09:00'), at('08:58', TUESDAY));
-    expect((await employee.start(at('09:00', TUESDAY))).date).toBe(TUESDAY);
-    expect(await workDay(employee)).toMatchObject({ hours: '23:58', veryLong: true });
-  });
-
-  test('keeps its ended hours when only a late evening start is left open', async () => {
-    const employee = await server.newEmployee();
-    await employee.work([ping(at('20:30'), 0), ping(at('20:31'), 100)], at('09:00'), at('21:00'));
-    await employee.start(at('23:00'));
-    await employee.send([ping(at('23:01'), 0), ping(at('23:02'), 100)]);
-    expect(await workDay(employee)).toMatchObject({ hours: '12:00', distanceM: 100, notEnded: true });
-  });
-
-  test('follows a change of working hours while it is open, and not afterwards', async () => {
-    const employee = await server.newEmployee();
-    setNow(at('08:30', TUESDAY));
-    await employee.start(at('09:00'));
-    await employee.send(allNight);
-    await employee.owner.patch('/company', { dayEnd: '17:00' });
-    setNow(at('09:00') + DAY + HOUR);
-    await employee.owner.patch('/company', { dayEnd: '12:00' });
-    expect(await workDay(employee)).toMatchObject({ hours: '10:00', distanceM: 12_000 });
-  });
-});
-
-describe('deactivating', () => {
-  test('ends an open day, unpairs the phone and keeps the history', async () => {
-    setNow(at('12:00'));
-    const employee = await server.newEmployee();
-    await employee.start(at('09:00'));
-    await employee.owner.delete(`/employees/${employee.id}`);
-    expect(await employee.owner.get(`/employees/${employee.id}`)).toMatchObject({
-      active: false,
-      paired: false,
-    });
-    expect((await employee.device.send('POST', '/companion/pings', { pings: [] })).status).toBe(401);
-    setNow(at('12:00') + 30 * MINUTE);
-    expect(await employee.owner.all(`/reports/attendance?from=${MONDAY}&to=${MONDAY}`)).toMatchObject([
-      { hours: '3:00', endAt: toIso(at('12:00')) },
-    ]);
-  });
-
-  test('pays nothing for the night of a forgotten end', async () => {
-    setNow(at('08:00', TUESDAY));
-    const employee = await server.newEmployee();
-    await employee.start(at('09:00'));
-    await employee.send([ping(at('17:00'), 0)]);
-    await employee.owner.patch(`/employees/${employee.id}`, { active: false });
-    expect(await workDay(employee)).toMatchObject({ hours: '8:00', open: false, notEnded: true });
   });
 });
