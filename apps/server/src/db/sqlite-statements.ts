@@ -6,9 +6,14 @@ import { LRUCache } from 'lru-cache';
 function namingRows(statement: Sqlite.Statement<[readonly unknown[]], unknown[]>): SqliteStatement {
   if (!statement.reader) return statement;
   statement.raw();
-  const names = statement.columns().map(({ name }) => name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  let names: string[] = [];
+  let blank: Record<string, unknown> = {};
   function toRow(values: unknown[]) {
+    // A migration can change what `select *` gives.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
     const row = { ...blank };
     names.forEach((name, index) => (row[name] = values[index]));
     return row;

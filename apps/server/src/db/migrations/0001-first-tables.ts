@@ -56,8 +56,11 @@ function definitions(postgres: boolean): string {
       unique ("companyKey", key), ${link('employeeKey', 'employees')}
     );
     create index "workDaysByEmployee" on "workDays" ("companyKey", "employeeKey", "firstStartAt");
+    create index "workDayTotals" on "workDays" (
+      "companyKey", "employeeKey", date, minutes, "activeMinutes", "firstStartAt", "createdAt", "changedAt"
+    );
     create index "workDaysByDate" on "workDays" ("companyKey", date);
-    create unique index "latestWorkDays" on "workDays" ("employeeKey") where latest = 1;
+    create unique index "latestWorkDays" on "workDays" ("employeeKey", "companyKey") where latest = 1;
 
     create table "dayProgress" (
       "workDayKey" ${postgres ? 'bigint' : 'integer'} primary key, "companyKey" bigint not null,
@@ -89,8 +92,8 @@ function definitions(postgres: boolean): string {
       tag text not null, "assigneeKey" bigint, "followUpDate" ${sorted}, "lastVisitAt" bigint,
       unique ("companyKey", key), ${link('assigneeKey', 'employees')}
     );
-    create index "customersByName" on customers ("companyKey", "sortName", key, "searchText", tag);
-    create index "customersByAssignee" on customers ("companyKey", "assigneeKey");
+    create index "customersByName" on customers ("companyKey", "sortName", key, tag, "assigneeKey", "searchText");
+    create index "customersByAssignee" on customers ("companyKey", "assigneeKey", "sortName", key);
     create index "customersByFollowUp" on customers ("companyKey", "followUpDate") where "followUpDate" is not null;
 
     create table visits (
@@ -115,6 +118,7 @@ function definitions(postgres: boolean): string {
       ${link('customerKey', 'customers')} on delete cascade, ${link('employeeKey', 'employees')},
       ${link('visitKey', 'visits')}, ${link('repliedByKey', 'members')}
     );
+    create index "notesInOrder" on notes ("companyKey", key, status, "repliedByKey");
     create index "notesByCustomer" on notes ("companyKey", "customerKey");
     create index "notesByEmployee" on notes ("companyKey", "employeeKey");
     create index "notesByVisit" on notes ("companyKey", "visitKey");

@@ -23,6 +23,6 @@ export async function readReport(
     items: rows.map((row) => toWorkDay(row, companyId, asOf)),
     nextCursor,
     asOf: toIso(asOf),
-    totals: query.cursor ? null : await readTotals(scope),
+    totals: query.cursor ? null : await readTotals(db, scope),
   };
 }

@@ -5,6 +5,10 @@ import { selectWorkDays, type WorkDayQuery } from './work-days';
 export interface ReportScope {
   /** The work days that the filter matches. */
   days: WorkDayQuery;
+  /** These people's days in the filter's dates. */
+  daysOf(employeeKeys: number[]): WorkDayQuery;
+  /** The people that the filter names, unless it takes everyone. */
+  chosenKeys?: number[];
   asOf: number;
 }
 
@@ -14,15 +18,15 @@ export async function reportScope(
   now: number,
 ): Promise<ReportScope> {
   const asOf = filter.asOf ? Math.min(Date.parse(filter.asOf), now) : now;
-  let days = selectWorkDays(db)
+  const days = selectWorkDays(db)
     .where('date', '>=', filter.from)
     .where('date', '<=', filter.to)
     // A day that began later was not on the screen that `asOf` came from.
     .where(({ eb, or }) => or([eb('workDays.createdAt', '<=', asOf), eb('firstStartAt', '<=', asOf)]));
-  if (filter.employeeIds?.length) {
-    const keys = [];
-    for (const id of filter.employeeIds) keys.push((await db.get('employees', id)).key);
-    days = days.where(db.isAnyOf('employeeKey', keys));
-  }
-  return { days, asOf };
+  const daysOf = (keys: number[]) => days.where(db.isAnyOf('employeeKey', keys));
+  if (!filter.employeeIds?.length) return { days, daysOf, asOf };
+
+  const chosenKeys = [];
+  for (const id of filter.employeeIds) chosenKeys.push((await db.get('employees', id)).key);
+  return { days: daysOf(chosenKeys), daysOf, chosenKeys, asOf };
 }

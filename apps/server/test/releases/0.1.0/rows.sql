@@ -1,31 +1,31 @@
 insert into "companies" ("key","id","settings","createdAt","deletedAt") values
-(1,'4e189ef5-c30a-4953-9d73-59eccb04e6ee','{"name":"Café d’Or","timeZone":"Europe/London","workingDays":[1,2,3,4,5],"dayStart":"08:30","dayEnd":"18:00","holidays":["2026-12-25"],"graceMinutes":30,"offlineMinutes":15,"visitRadiusM":150,"minVisitMinutes":3}',1780484400000,null);
+(1,'30fb7e49-f9cd-4ed1-b6dd-f42b2df88a96','{"name":"Café d’Or","timeZone":"Europe/London","workingDays":[1,2,3,4,5],"dayStart":"08:30","dayEnd":"18:00","holidays":["2026-12-25"],"graceMinutes":30,"offlineMinutes":15,"visitRadiusM":150,"minVisitMinutes":3}',1780484400000,null);
 insert into "members" ("key","id","companyKey","role","name","email","passwordHash","theme","alerts","createdAt") values
-(1,'0a4fedc0-8af2-4a84-a697-1403e196e345',1,'owner','Owner','9a45a58b-4f47-49ec-99a7-0475611d6aa9@example.com','$argon2id$v=19$m=19456,t=2,p=1$CNFcawlrOSjiq63muvDNSA$STdW45t1K7dGLPE6PgsuM49L/dK+VpceVGMBa5rxRm0','system','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"00:00","quietEnd":"00:00"}',1780484400000),
-(2,'a54ea5ef-4229-4a05-a407-d9c388711a26',1,'manager','Manager','742f16fa-b9f6-4234-be7d-f08a19ce2bde@example.com','$argon2id$v=19$m=19456,t=2,p=1$uX6zkeUQW4Ze1Ffjs7rFUw$HizXwnH1l34W9oKheYuZYYGre9rlqQg3fEeetgFedZ4','dark','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"22:00","quietEnd":"06:00"}',1780484400000);
+(1,'dae4ccc6-648d-4024-8da1-613efb0761ec',1,'owner','Owner','36971d71-4c96-4ae1-876f-c5c2cfc90761@example.com','$argon2id$v=19$m=19456,t=2,p=1$NW8Xa7kLi8GA1vdHIetETQ$kv3kq/c1p6UNZksZMuDQpXDN89mViM11uHIP6g0vhYs','system','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"00:00","quietEnd":"00:00"}',1780484400000),
+(2,'261f02a1-53e8-4f8a-a18e-e5381ba96e9c',1,'manager','Manager','8693dc0e-5d86-4c33-b7e9-9e1565ab4749@example.com','$argon2id$v=19$m=19456,t=2,p=1$jML7ROfmlNDt+ugzSElY3w$Op0SP5F4UwGC94bvOY7wVL0cwybLe1s0RmCZHMQP+qo','dark','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"22:00","quietEnd":"06:00"}',1780484400000);
 insert into "employees" ("key","id","companyKey","name","sortName","phone","code","codeKey","active","paired","createdAt") values
-(1,'65005c46-9c94-4623-be61-79a58fd6fa34',1,'Zoë O''Neil 🚗','zoe o''neil 🚗','+442079460001','E1','e1',1,1,1780484400000),
-(2,'368eba0d-8a19-4a50-a83e-736efe4a4b35',1,'Employee 2','employee 2','+442079460002','E2','e2',1,1,1780484400000),
-(3,'9e886f51-5870-41ce-bbac-e008356a1584',1,'Employee 3','employee 3','+442079460003','E3','e3',0,0,1780484400000);
+(1,'e9f11def-ff83-4413-91dd-6658e00632c0',1,'Zoë O''Neil 🚗','zoe o''neil 🚗','+442079460001','E1','e1',1,1,1780484400000),
+(2,'51a45393-8ba4-44cf-a1bb-7dc68dac4c27',1,'Employee 2','employee 2','+442079460002','E2','e2',1,1,1780484400000),
+(3,'375166c5-5507-4314-a5ae-4fda60b6a6b8',1,'Employee 3','employee 3','+442079460003','E3','e3',0,0,1780484400000);
 insert into "tokens" ("hash","companyKey","purpose","memberKey","employeeKey","expiresAt","pushToken") values
-('GpGJ2Z0pgPbJAXu2_MxqBu9XYtsH16xoyrZ8cxK7Eq0',1,'pairing',null,1,1780570800000,null),
-('MYCdevyjiCDjkKTmYI1ekNqjcd3owgzaAD3I7tV5Gj8',1,'invite',1,null,1781089200000,null),
-('QUM6MDScjfyQbmTlgMfG2z1F7QkJVHHqZJktChDeTvM',1,'reset',1,null,1780570800000,null),
-('ZjCbxzkhFqqAy_QRUhKAFwUGGSKuvwRyeWU19SbRj6c',1,'device',null,1,null,null),
-('fHycAPp1efzuj47GmYd5PVe3fZOQrxJLvwvcFG0mHDw',1,'session',2,null,1783076400000,'local'),
-('ieG_hCPlp7DEr36RYuiZ7ypueqLBymi5LGGLTjHm7hU',1,'session',1,null,1783076400000,null),
-('kximhcZCzpSgkqyyXyjzzsEU3uKaeCJEbVOP4CxcOvQ',1,'device',null,2,null,null);
+('Ajz7RzyiQFqjmp2Bo2zA5taROJOj7tcvu7wQH356CuA',1,'session',1,null,1783076400000,null),
+('_AjMvV_JMrJw9pUgqq3DAf5XMN6RB_9ucpPwetqm2wk',1,'invite',1,null,1781089200000,null),
+('qTfNEJpRQhH1fsHcLrQoRGO8KKcx2KCm9_tLdP8ksEA',1,'session',2,null,1783076400000,'local'),
+('sC13vnFgMEcAxG9d5Ds1W8BBeK8i5eZ4_LxEArKGmIw',1,'device',null,1,null,null),
+('uQQX83o2ay5NYt40CmipdjY-6N0wm-RWbtnJIfDJ1i4',1,'reset',1,null,1780570800000,null),
+('wyrhc3zLFDHBTVFWCag0h-RpsyPzqMvUAulxMKVWvu8',1,'device',null,2,null,null),
+('yL2BxT-a7BbT6AIXDoOrUNHOmGhGUlrTsnhZu5SkhCk',1,'pairing',null,1,1780570800000,null);
 insert into "attempts" ("hash","count","resetsAt") values
 ('-kE_VF8lfPB59ihYNpTIjKRA90fbCUvO_6g00wSxd4k',0,1780485300000),
-('NTt5Y_UgfOq5JbH5VJoCrn49HCe16bdM7waEyPWSS7M',2,1780488000000),
+('NelYJSQgJBvFFcSNV-Mmq9DSB9US8eUAZk0a5KR5oj4',2,1780488000000),
 ('Wru1DInFuP4rEyQA4SKDUgJnVZwozXvJgLpaDBjsdts',0,1780485300000),
 ('dmlSHYM0PHeuEAOtCX0KXIu1seiT4iYzwi3RKmjCKPM',1,1780488000000);
 insert into "workDays" ("key","id","companyKey","employeeKey","date","timeZone","latest","firstStartAt","record","minutes","activeMinutes","visitsUntil","createdAt","changedAt") values
-(1,'65005c46-9c94-4623-be61-79a58fd6fa34_2026-06-01',1,1,'2026-06-01','Europe/London',0,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780315200000},{"from":1780318800000,"to":1780319340000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000,"correctedStart":1780302600000,"correctedEnd":{"at":1780333200000,"through":1780318800000}}',510,450,1780318920000,1780484400000,1780484400000),
-(2,'9e886f51-5870-41ce-bbac-e008356a1584_2026-06-01',1,3,'2026-06-01','Europe/London',1,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780305300000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000}',15,15,null,1780484400000,1780484400000),
-(3,'368eba0d-8a19-4a50-a83e-736efe4a4b35_2026-06-02',1,2,'2026-06-02','Europe/London',0,1780390800000,'{"stretches":[{"from":1780390800000,"to":null}],"lateAfter":1780387200000,"notEndedAfter":1780426800000,"cutShortAt":1780477200000}',null,null,null,1780484400000,1780484400000),
-(4,'368eba0d-8a19-4a50-a83e-736efe4a4b35_2026-06-03',1,2,'2026-06-03','Europe/London',1,1780477200000,'{"stretches":[{"from":1780477200000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
-(5,'65005c46-9c94-4623-be61-79a58fd6fa34_2026-06-03',1,1,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000);
+(1,'e9f11def-ff83-4413-91dd-6658e00632c0_2026-06-01',1,1,'2026-06-01','Europe/London',0,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780315200000},{"from":1780318800000,"to":1780319340000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000,"correctedStart":1780302600000,"correctedEnd":{"at":1780333200000,"through":1780318800000},"nextStartAt":1780483500000}',510,450,1780318920000,1780484400000,1780484400000),
+(2,'375166c5-5507-4314-a5ae-4fda60b6a6b8_2026-06-01',1,3,'2026-06-01','Europe/London',1,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780305300000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000}',15,15,null,1780484400000,1780484400000),
+(3,'51a45393-8ba4-44cf-a1bb-7dc68dac4c27_2026-06-02',1,2,'2026-06-02','Europe/London',0,1780390800000,'{"stretches":[{"from":1780390800000,"to":null}],"lateAfter":1780387200000,"notEndedAfter":1780426800000,"cutShortAt":1780477200000}',null,null,null,1780484400000,1780484400000),
+(4,'51a45393-8ba4-44cf-a1bb-7dc68dac4c27_2026-06-03',1,2,'2026-06-03','Europe/London',1,1780477200000,'{"stretches":[{"from":1780477200000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
+(5,'e9f11def-ff83-4413-91dd-6658e00632c0_2026-06-03',1,1,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000);
 insert into "dayProgress" ("workDayKey","companyKey","pingCount","lastPingAt","distanceM","cappedM","cappedAt","seenAt","lat","lng","speedMps","movedAt","batteryPct","mocked","updatedAt","checkpoint") values
 (1,1,25,1780319340000,4204,4204,1780319340000,1780319340000,10.0188857,20,0,1780319160000,80,1,1780484400000,null),
 (2,1,16,1780305300000,2104,2104,1780305300000,1780305300000,10.0189577,20,0,null,80,0,1780484400000,null),
@@ -116,26 +116,26 @@ insert into "pings" ("workDayKey","t","companyKey","lat","lng","accuracy","speed
 (5,1780483920000,1,100188857,200000000,100,500,0,null,null),
 (5,1780483950000,1,100188857,200821875,100,0,0,450000,2100);
 insert into "corrections" ("key","id","companyKey","workDayKey","authorKey","originalStartAt","originalEndAt","startAt","endAt","reason","createdAt") values
-(1,'0ece76f4-119b-4515-b220-91eada8731a8',1,1,2,1780304400000,1780319340000,1780302600000,1780333200000,'Flat battery',1780484400000);
+(1,'8e8292de-fbe3-4c6c-a902-c093500a8c3f',1,1,2,1780304400000,1780319340000,1780302600000,1780333200000,'Flat battery',1780484400000);
 insert into "customers" ("key","id","companyKey","name","sortName","searchText","phone","address","lat","lng","placeId","tag","assigneeKey","followUpDate","lastVisitAt") values
-(1,'e4246cf5-50c2-4533-92e8-ab6d2a5a9eea',1,'Shop','shop','shop 1 high st; leeds
+(1,'2d020229-b10a-4437-8927-ff0598a618f8',1,'Shop','shop','shop 1 high st; leeds
 +441134960000','+441134960000','1 High St; Leeds',10.018885741265345,20,'p1','lead',1,'2026-06-01',1780477680000),
-(3,'757603d5-a4bf-4836-a438-07ccb729fe57',1,'Kiosk','kiosk','kiosk
+(3,'855b8ad4-eb2e-427c-bb21-c5f124e4c54b',1,'Kiosk','kiosk','kiosk
 ',null,null,null,null,null,'active',null,null,null),
-(4,'4933c9c9-7fa7-4500-b20e-272994328715',1,'Kiosk','kiosk','kiosk
+(4,'57c88577-dacd-45aa-8caf-903c99573185',1,'Kiosk','kiosk','kiosk
 ',null,null,null,null,null,'lost',null,null,null);
 insert into "visits" ("key","id","companyKey","customerKey","employeeKey","workDayKey","date","arriveAt","reportedLeaveAt","leaveAt","pinLat","pinLng","visitRadiusM","minVisitMinutes","minDistanceM","minutesInRadius","verdict") values
-(1,'51bc287a-ae68-4cf3-9df7-edf0cb64e269',1,1,1,1,'2026-06-01',1780304880000,1780305300000,1780305300000,10.018885741265345,20,150,3,0,null,'verified'),
-(2,'57bab33a-201e-4838-a5af-bf26f4867366',1,null,1,1,'2026-06-01',1780318860000,1780318920000,1780318920000,null,null,150,3,null,null,'location_unknown'),
-(3,'6f4affba-8bf9-48ab-be69-ebc5404f0267',1,1,2,4,'2026-06-03',1780477680000,null,null,10.018885741265345,20,150,3,0,null,'ongoing');
+(1,'5a8c73a9-da10-45f3-8339-02e3d2233d3a',1,1,1,1,'2026-06-01',1780304880000,1780305300000,1780305300000,10.018885741265345,20,150,3,0,null,'verified'),
+(2,'cd46549d-464a-43b6-83d2-e3c619937aff',1,null,1,1,'2026-06-01',1780318860000,1780318920000,1780318920000,null,null,150,3,null,null,'location_unknown'),
+(3,'a116629a-9363-4949-b152-e36553cb6f08',1,1,2,4,'2026-06-03',1780477680000,null,null,10.018885741265345,20,150,3,0,null,'ongoing');
 insert into "notes" ("key","id","companyKey","customerKey","employeeKey","visitKey","text","flaggedAt","status","reply","repliedByKey","reviewedAt","createdAt") values
-(1,'ba457a2d-c53d-42b8-9ffd-d08ea3b80c7d',1,1,1,1,'Wants
+(1,'fc1dbe85-bc9d-49d7-8a6a-073a0cc653c5',1,1,1,1,'Wants
 a "discount"',1780484400000,'reviewed','Agreed',2,1780484400000,1780484400000),
-(2,'db66b449-1f8a-42ca-ab91-d1404c40e641',1,1,1,1,'Wants
+(2,'c8e4d5c2-d62f-467c-9d0f-5f7fd36fca6b',1,1,1,1,'Wants
 a "discount"',1780484400000,'open',null,null,null,1780484400000);
 insert into "imports" ("companyKey","kind","importId","result","createdAt") values
 (1,'customers','first','{"valid":2,"invalid":1,"imported":2,"skipped":[{"row":4,"reason":"Name is missing."}],"warnings":[{"row":3,"reason":"Duplicate: the same name and phone as row 2."}],"columns":["name","tag"],"mapping":{"name":"name","phone":null,"address":null,"tag":"tag","assignee_code":null,"follow_up":null,"lat":null,"lng":null},"unmapped":[],"preview":[{"name":"Kiosk","phone":null,"address":null,"tag":"active","assignee_code":null,"follow_up":null,"lat":null,"lng":null},{"name":"Kiosk","phone":null,"address":null,"tag":"lost","assignee_code":null,"follow_up":null,"lat":null,"lng":null}]}',1780484400000);
 insert into "alerts" ("companyKey","memberKey","subject","createdAt") values
 (1,2,'follow_up:2026-06-03',1780484400000),
-(1,2,'note:db66b449-1f8a-42ca-ab91-d1404c40e641',1780484400000),
-(1,2,'offline:368eba0d-8a19-4a50-a83e-736efe4a4b35:2026-06-03',1780484400000);
+(1,2,'note:c8e4d5c2-d62f-467c-9d0f-5f7fd36fca6b',1780484400000),
+(1,2,'offline:51a45393-8ba4-44cf-a1bb-7dc68dac4c27:2026-06-03',1780484400000);

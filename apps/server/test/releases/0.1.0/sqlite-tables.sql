@@ -36,8 +36,11 @@ CREATE TABLE "workDays" (
       unique ("companyKey", key), foreign key ("companyKey", "employeeKey") references "employees" ("companyKey", key)
     );
 CREATE INDEX "workDaysByEmployee" on "workDays" ("companyKey", "employeeKey", "firstStartAt");
+CREATE INDEX "workDayTotals" on "workDays" (
+      "companyKey", "employeeKey", date, minutes, "activeMinutes", "firstStartAt", "createdAt", "changedAt"
+    );
 CREATE INDEX "workDaysByDate" on "workDays" ("companyKey", date);
-CREATE UNIQUE INDEX "latestWorkDays" on "workDays" ("employeeKey") where latest = 1;
+CREATE UNIQUE INDEX "latestWorkDays" on "workDays" ("employeeKey", "companyKey") where latest = 1;
 CREATE TABLE "dayProgress" (
       "workDayKey" integer primary key, "companyKey" bigint not null,
       "pingCount" integer not null, "lastPingAt" bigint, "distanceM" bigint not null,
@@ -65,8 +68,8 @@ CREATE TABLE customers (
       tag text not null, "assigneeKey" bigint, "followUpDate" text, "lastVisitAt" bigint,
       unique ("companyKey", key), foreign key ("companyKey", "assigneeKey") references "employees" ("companyKey", key)
     );
-CREATE INDEX "customersByName" on customers ("companyKey", "sortName", key, "searchText", tag);
-CREATE INDEX "customersByAssignee" on customers ("companyKey", "assigneeKey");
+CREATE INDEX "customersByName" on customers ("companyKey", "sortName", key, tag, "assigneeKey", "searchText");
+CREATE INDEX "customersByAssignee" on customers ("companyKey", "assigneeKey", "sortName", key);
 CREATE INDEX "customersByFollowUp" on customers ("companyKey", "followUpDate") where "followUpDate" is not null;
 CREATE TABLE visits (
       key integer primary key autoincrement, id text not null unique, "companyKey" bigint not null references companies (key), "customerKey" bigint, "employeeKey" bigint not null, "workDayKey" bigint not null,
@@ -89,6 +92,7 @@ CREATE TABLE notes (
       foreign key ("companyKey", "customerKey") references "customers" ("companyKey", key) on delete cascade, foreign key ("companyKey", "employeeKey") references "employees" ("companyKey", key),
       foreign key ("companyKey", "visitKey") references "visits" ("companyKey", key), foreign key ("companyKey", "repliedByKey") references "members" ("companyKey", key)
     );
+CREATE INDEX "notesInOrder" on notes ("companyKey", key, status, "repliedByKey");
 CREATE INDEX "notesByCustomer" on notes ("companyKey", "customerKey");
 CREATE INDEX "notesByEmployee" on notes ("companyKey", "employeeKey");
 CREATE INDEX "notesByVisit" on notes ("companyKey", "visitKey");
