@@ -4,6 +4,7 @@ import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { Worker } from 'node:worker_threads';
 import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../src/db/open';
 import { sqliteFileIn } from '../../src/db/sqlite';
 import { scratchFolder } from '../commands/program';
 import { emptyDatabase, onPostgres, openServer } from '../support';
@@ -62,18 +63,15 @@ test('processes start together on an empty database, and share the pings of the 
   const employees = await hireWorkers(await clients[0].newCompany(), 3);
 
   const work = async (employee) => {
-    let accepted = 0;
-    for (let round = 0; round < 15; round += 1) {
-      // Each batch overlaps the next process's by half.
-      const sending = clients.map((client, index) =>
-        client
-          .caller(employee.device.token)
-          .post('/companion/pings', { pings: zigzag(round * 8 + index * 2, 4) }),
-      );
-      for (const receipt of await Promise.all(sending)) accepted += receipt.accepted;
+    const send = (client, first) =>
+      client.caller(employee.device.token).post('/companion/pings', { pings: zigzag(first, 3) });
+    for (let sent = 0; sent < 90; sent += 9) {
+      const sending = clients.map((client, index) => send(client, sent + index * 3));
+      const receipts = await Promise.all([...sending, send(clients[1], sent)]);
+      expect(receipts.map(({ accepted }) => accepted).reduce((all, some) => all + some)).toBe(9);
+      // Checked each round, since a late ping in the next would work the day out afresh.
+      expect(await expectWholeDay(employee, zigzag(0, sent + 9))).toHaveLength(sent + 9);
     }
-    expect(accepted).toBe(120);
-    expect(await expectWholeDay(employee, zigzag(0, 120))).toHaveLength(120);
   };
   await Promise.all(employees.map(work));
 });
@@ -89,4 +87,12 @@ test.skipIf(onPostgres())('a server waits for another that is just making the SQ
   const app = await openServer({ DATA_DIR });
   onTestFinished(() => app.close());
   expect((await app.inject('/health')).statusCode).toBe(200);
+});
+
+test.runIf(onPostgres())('servers that make the tables at the very same moment all open them', async () => {
+  const settings = await emptyDatabase();
+  for (const db of await Promise.all([1, 2, 3, 4, 5, 6].map(() => openDatabase(settings)))) {
+    onTestFinished(() => db.destroy());
+    expect(await db.selectFrom('companies').selectAll().execute()).toEqual([]);
+  }
 });
