@@ -40,6 +40,16 @@ test.each([
   expect(await (await atWork(pings)).report(leave)).toMatchObject({ verdict, ...fields });
 });
 
+test.each([
+  ['10:10:10', { minutes: 10, verdict: 'verified' }],
+  ['10:03:10', { minutes: 2, verdict: 'too_short' }],
+])(
+  'the minutes of a visit from 10:00:50 to %s agree with its times and its verdict',
+  async (leave, fields) => {
+    expect(await (await atWork(tenMinutesAt(80))).report(leave, '10:00:50')).toMatchObject(fields);
+  },
+);
+
 test('a drive-by is verified, but shows how little of it was within the radius', async () => {
   const employee = await atWork(track(at('10:00'), 15, 41, (index) => (index - 20) * 100, { speedMps: 7 }));
   expect(await employee.report('10:10')).toMatchObject({

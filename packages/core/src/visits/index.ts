@@ -1,6 +1,6 @@
 import type { Verdict } from '../contract';
 import { analyseRoute, distanceBetween, type LatLng, type Ping, type TimedPoint } from '../route';
-import { MINUTE } from '../time';
+import { MINUTE, minutesBetween } from '../time';
 
 /** A wrong fix is told by its neighbours, so a visit is measured with the pings this far either side of it. */
 export const VISIT_MARGIN = 15 * MINUTE;
@@ -21,7 +21,12 @@ export interface VisitMeasure {
   minutesInRadius: number | null;
 }
 
-export const visitMinutes = (arriveAt: number, leaveAt: number) => Math.floor((leaveAt - arriveAt) / MINUTE);
+/** The difference of the two times as shown, but never the minimum for a visit that fell short of it. */
+export function visitMinutes({ arriveAt, leaveAt, minVisitMinutes }: VisitTerms): number | null {
+  if (leaveAt === null) return null;
+  const shown = minutesBetween(arriveAt, leaveAt);
+  return leaveAt - arriveAt < minVisitMinutes * MINUTE ? Math.min(shown, minVisitMinutes - 1) : shown;
+}
 
 /** `pings` are those of one run of work, in time order. */
 export function measureVisit(
@@ -53,5 +58,5 @@ export function verdictOf(terms: VisitTerms, measure: VisitMeasure | null): Verd
   if (!measure) return 'location_unknown';
   if (measure.minDistanceM === null) return 'no_gps';
   if (measure.minDistanceM > terms.visitRadiusM) return 'too_far';
-  return visitMinutes(terms.arriveAt, terms.leaveAt) < terms.minVisitMinutes ? 'too_short' : 'verified';
+  return terms.leaveAt - terms.arriveAt < terms.minVisitMinutes * MINUTE ? 'too_short' : 'verified';
 }

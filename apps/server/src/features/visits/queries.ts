@@ -33,7 +33,7 @@ export const toVisit = (row: VisitRow): Visit => ({
   timeZone: row.timeZone,
   arriveAt: toIso(row.arriveAt),
   leaveAt: toIsoOrNull(row.leaveAt),
-  minutes: row.leaveAt === null ? null : visitMinutes(row.arriveAt, row.leaveAt),
+  minutes: visitMinutes(row),
   minDistanceM: row.minDistanceM,
   minutesInRadius: row.minutesInRadius,
   verified: row.verdict === 'verified',
