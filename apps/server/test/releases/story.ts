@@ -50,7 +50,7 @@ export async function playStory(server) {
   await leaver.work(outing(MONDAY));
   await owner.delete(`/employees/${leaver.id}`);
 
-  // A day that nobody ended, and open days: one in a stay, one with a doubtful fix still held.
+  // A day that nobody ended, and open days with each kind of checkpoint.
   for (const date of [TUESDAY, WEDNESDAY]) {
     await forgetful.start(at('09:00', date));
     await forgetful.send(outing(date));
@@ -61,6 +61,14 @@ export async function playStory(server) {
     ...drive(at('10:45', WEDNESDAY)),
     ping(at('10:52:30', WEDNESDAY), 2100, { east: 9000 }),
   ]);
+  for (const pings of [
+    [ping(at('10:55', WEDNESDAY), 0)],
+    [...rest(at('10:45', WEDNESDAY)), ping(at('10:53', WEDNESDAY), 2200, { speedMps: 2 })],
+  ]) {
+    const colleague = await owner.hire();
+    await colleague.start(at('10:45', WEDNESDAY));
+    await colleague.send(pings);
+  }
   await manager.post('/alerts/collect');
 
   const invite = await owner.post('/members/invites');
