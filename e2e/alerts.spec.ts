@@ -25,6 +25,9 @@ const withNotifications = (page, permission, answer = permission) =>
 const titles = (page) => page.evaluate(() => window.tray.map(({ title }) => title));
 
 async function nextRound(page) {
+  // The jump would time out a font that is still loading.
+  await page.waitForLoadState('networkidle');
+  await page.evaluate(() => document.fonts.ready.then(() => undefined));
   const collected = page.waitForResponse('**/alerts/collect');
   await page.clock.fastForward(30_000);
   await collected;

@@ -105,3 +105,17 @@ test('deleting the company takes its name and a connection, and wipes the device
   await expectDeviceWiped();
   await expect(company.call('GET', '/company')).rejects.toMatchObject({ status: 401 });
 });
+
+test('a deletion whose answer never comes still signs out and wipes the device', async () => {
+  const company = await newCompany();
+  await openApp('/more/delete-company', company);
+  network.intercept(async (request, pass) => {
+    const response = await pass();
+    if (request.method === 'delete') throw network.noAnswer(request);
+    return response;
+  });
+  await fill({ 'Company name': company.companyName });
+  await press('Delete everything');
+  expect(await screen.findByText(/didn’t answer in time/)).toBeOnTheScreen();
+  await expectDeviceWiped();
+});

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Card, Icon, IconButton, Row, Text, Touchable } from '@/components';
 import { useTranslation } from '@/i18n';
-import { makeStyles, space } from '@/theme';
+import { makeStyles, space, useTheme } from '@/theme';
 import { openAlert, useAlerts } from './use-alerts';
 
 // It stays, so it keeps clear of Back, the main button and the tabs.
@@ -19,6 +19,7 @@ const LOOKS = {
 export function AlertHost() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const { unshown, dismissFirst, dismissAll } = useAlerts();
   const [alert, ...rest] = unshown;
@@ -26,7 +27,7 @@ export function AlertHost() {
   const { icon, tone } = LOOKS[alert.kind];
   return (
     <View testID="alert-toast" style={[styles.toast, { top: BELOW_HEADER + insets.top }]}>
-      <Card flush edge={tone}>
+      <Card flush edge={tone} style={{ borderColor: tones[tone].text }}>
         <Row gap={0} align="flex-start">
           <Touchable
             style={styles.message}

@@ -5,7 +5,8 @@ import { collectAlerts, emitAlert } from '@/platform/push';
 import { act, currentPath, fireEvent, minutesAgo, newCompany, openApp, press, screen, waitFor } from '@/test';
 import { pick } from '@/test/pick';
 
-jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: jest.fn() }));
+// The presets pose as Expo Go.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
 beforeEach(() => {
   tray.reset();
@@ -85,6 +86,7 @@ describe('an alert', () => {
     await openApp('/more', company);
     await act(collectAlerts);
     await act(collectAlerts);
+    await waitFor(() => expect(tray.shown).not.toEqual([]));
     expect(tray.shown.map(({ content }) => content.title)).toEqual([expect.stringContaining('Asha Rao')]);
     expect((await company.call('GET', '/account')).pushTokens).toEqual([expect.stringMatching(/^local-/)]);
 

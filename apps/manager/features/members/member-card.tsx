@@ -73,6 +73,6 @@ function ChangeButton({ colleague, change }: { colleague: Colleague; change: key
 
 const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   action: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ export const account = {
   saveName: 'Save name',
   signingIn: 'Signing in',
   erasing: 'Erase data',
+  unconfirmed: 'The server didn’t answer in time. If you can’t sign in again, the deletion went through.',
   noUndo: 'This can’t be undone',
   yourPassword: 'Your password',
   connectionNeeded: 'Connection needed. This can’t be done while you’re offline.',
