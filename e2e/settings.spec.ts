@@ -53,8 +53,6 @@ test('the theme follows the device until one is chosen, and then follows the mem
   await page.emulateMedia({ colorScheme: 'dark' });
   await openApp('/more/theme');
   await expect(root).toHaveCSS('color-scheme', 'dark');
-  // A change that lands while the app is still starting can go unreported.
-  await page.waitForLoadState('networkidle');
   await page.emulateMedia({ colorScheme: 'light' });
   await expect(root).toHaveCSS('color-scheme', 'light');
 

@@ -2,8 +2,9 @@ import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from '@react-n
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { Appearance, Platform, useColorScheme } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './themes';
+import { useSystemScheme } from './use-system-scheme';
 import { ThemeContext } from './use-theme';
 
 export type ThemeChoice = 'light' | 'dark' | 'system';
@@ -33,7 +34,7 @@ function applyToSystem(choice: ThemeChoice, theme: Theme) {
 }
 
 export function ThemeProvider({ choice, children }: { choice: ThemeChoice; children: ReactNode }) {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemScheme();
   const theme = (choice === 'system' ? systemScheme : choice) === 'dark' ? darkTheme : lightTheme;
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
 
