@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSession } from '@/api';
 import { ApiProvider } from '@/api/api-provider';
 import { Overlays } from '@/components/overlays';
+import { GestureRoot } from '@/platform/gesture-root';
 import { ThemeProvider } from '@/theme';
 import { useAppFonts } from '@/theme/use-app-fonts';
 
@@ -12,9 +12,9 @@ export default function RootLayout() {
   const fontsReady = useAppFonts();
   // The splash screen stays up until the navigator has mounted.
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <ApiProvider>{fontsReady && <Navigator />}</ApiProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 
