@@ -27,6 +27,13 @@ export class ApiError extends Error {
   }
 }
 
+/** Something else answered in the server's place, such as a hotel's Wi-Fi or a misrouted proxy. */
+export class ForeignAnswer extends ApiError {
+  constructor() {
+    super(t('connection.errors.needed'), null);
+  }
+}
+
 export function toApiError({ response, config }: AxiosError): ApiError {
   if (!response) return new ApiError(t('connection.errors.needed'), null);
   // A refused download brings its reason as bytes.
@@ -34,8 +41,11 @@ export function toApiError({ response, config }: AxiosError): ApiError {
     config?.responseType === 'arraybuffer'
       ? parseJson(errorSchema, new TextDecoder().decode(response.data as ArrayBuffer))
       : errorSchema.safeParse(response.data).data;
-  const fallback = UNAVAILABLE.includes(response.status) ? 'needed' : 'unexpected';
-  return new ApiError(body?.message ?? t(`connection.errors.${fallback}`), response.status, body?.fields);
+  const { status } = response;
+  if (body) return new ApiError(body.message, status, body.fields);
+  if (UNAVAILABLE.includes(status)) return new ApiError(t('connection.errors.needed'), status);
+  // Only the server's own word may refuse an edit, hide a record or end a session.
+  return status === 413 ? new ApiError(t('connection.errors.tooLarge'), status) : new ForeignAnswer();
 }
 
 export const messageOf = (error: unknown): string =>

@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { create, isAxiosError, isCancel } from 'axios';
-import { t } from '@/i18n';
+import { create, isAxiosError, isCancel, type AxiosResponse } from 'axios';
 import { syncClock } from './clock';
-import { ApiError, toApiError } from './errors';
+import { ForeignAnswer, toApiError } from './errors';
 import { serverAddress, TIMEOUT_MS } from './server-address';
 import { currentSession, sessionState } from './session-state';
 
@@ -12,6 +11,11 @@ const bearer = () => {
   const session = currentSession();
   return session ? `Bearer ${session.token}` : undefined;
 };
+
+/** Text is what axios leaves of JSON that it could not read. */
+const isFromServer = ({ status, headers, data }: AxiosResponse) =>
+  status === 204 ||
+  (/^(application\/json|text\/csv)/.test(String(headers['content-type'])) && typeof data === 'object');
 
 http.interceptors.request.use(
   (request) => {
@@ -27,9 +31,9 @@ http.interceptors.request.use(
 http.interceptors.response.use(
   (response) => {
     // A hotel's Wi-Fi or a misrouted proxy answers 200 with a page; that must never pass for "saved".
-    if (String(response.headers['content-type']).startsWith('text/html')) {
+    if (!isFromServer(response)) {
       onlineManager.setOnline(false);
-      throw new ApiError(t('connection.errors.needed'), null);
+      throw new ForeignAnswer();
     }
     onlineManager.setOnline(true);
     if (typeof response.data?.now === 'string') syncClock(response.data.now);

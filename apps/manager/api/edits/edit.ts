@@ -46,3 +46,7 @@ export function recordIdOf(edit: Edit): string {
   if ('id' in edit) return edit.id;
   return ('id' in edit.body && edit.body.id) || '';
 }
+
+/** Whether `edit` changes the record that `addition` adds. */
+export const changesNewRecord = (edit: Edit, addition: Edit) =>
+  'id' in edit && !('id' in addition) && edit.id === recordIdOf(addition);

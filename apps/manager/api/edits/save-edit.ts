@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from '@/i18n';
 import { ApiError } from '../errors';
 import { currentSession } from '../session-state';
-import { EDIT_ROUTES, recordIdOf, type Edit } from './edit';
+import { changesNewRecord, EDIT_ROUTES, recordIdOf, type Edit } from './edit';
 import { nextKey, readEdits, removeEdit, writeEdit, type QueuedEdit } from './edit-storage';
 import { awaitedKeys, reloadQueue } from './queue-state';
 import { sendWaitingEdits } from './sender';
@@ -56,8 +56,9 @@ export async function discardEdit({ key }: QueuedEdit) {
   await reloadQueue();
 }
 
-/** Sends a refused edit again, once its cause has been dealt with. */
+/** Sends a refused edit again, once its cause has been dealt with, and the changes that failed with it. */
 export async function retryEdit(refused: QueuedEdit) {
-  await writeEdit({ ...refused, refusal: null });
+  const changes = (await reloadQueue()).filter(({ edit }) => changesNewRecord(edit, refused.edit));
+  for (const queued of [refused, ...changes]) await writeEdit({ ...queued, refusal: null });
   await sendWaitingEdits();
 }

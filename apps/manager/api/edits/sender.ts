@@ -1,40 +1,55 @@
 import { SECOND } from '@field-team-tracker/core/time';
 import { onlineManager } from '@tanstack/react-query';
 import { otherTabs } from '@/platform/other-tabs';
-import { ApiError } from '../errors';
+import { ApiError, ForeignAnswer } from '../errors';
 import { http } from '../http';
 import { refreshAreas, type Area } from '../query-client';
 import { currentSession } from '../session-state';
 import { updateSession } from '../session-storage';
-import { EDIT_ROUTES, recordIdOf } from './edit';
+import { changesNewRecord, EDIT_ROUTES, recordIdOf, type Edit } from './edit';
 import { EDITS_ROOT, removeEdit, writeEdit, type QueuedEdit } from './edit-storage';
 import { applyToCache } from './overlay';
 import { queueState, reloadQueue } from './queue-state';
 import { sessionAfter } from './records';
 
 const RETRY_EVERY_MS = 10 * SECOND;
-/** An edit that the server keeps failing on is set aside as refused, or it would hold up the rest for ever. */
+/**
+ * An edit that the server keeps failing on, or that a proxy keeps turning away while other calls get
+ * through, is set aside as refused, or it would hold up the rest for ever.
+ */
 const MAX_SERVER_FAULTS = 5;
 const serverFaults = new Map<string, number>();
 
 function shouldWait(key: string, error: ApiError): boolean {
-  if (error.status !== 500) return error.temporary || error.status === 401;
+  const isFault = error.status === 500 || error instanceof ForeignAnswer;
+  if (!isFault) return error.temporary || error.status === 401;
   const faults = (serverFaults.get(key) ?? 0) + 1;
   serverFaults.set(key, faults);
   return faults < MAX_SERVER_FAULTS;
 }
 
+function request(edit: Edit, data: object) {
+  const { method, path } = EDIT_ROUTES[edit.kind];
+  return http.request({ method, url: path.replace(':id', encodeURIComponent(recordIdOf(edit))), data });
+}
+
+/** A refused new record gets a second try with the changes since made to it, which may have put it right. */
+async function deliver(edit: Edit) {
+  try {
+    await request(edit, edit.body);
+  } catch (error) {
+    const changes = queueState.get().pending.filter((later) => changesNewRecord(later, edit));
+    if (!(error instanceof ApiError) || error.status !== 422 || changes.length === 0) throw error;
+    await request(edit, Object.assign({}, edit.body, ...changes.map(({ body }) => body)));
+  }
+}
+
 async function send(queued: QueuedEdit): Promise<'sent' | 'refused' | 'wait'> {
   const { key, edit } = queued;
-  const { method, path } = EDIT_ROUTES[edit.kind];
   const token = currentSession()?.token;
   const stillSignedIn = () => token === currentSession()?.token;
   try {
-    await http.request({
-      method,
-      url: path.replace(':id', encodeURIComponent(recordIdOf(edit))),
-      data: edit.body,
-    });
+    await deliver(edit);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (shouldWait(key, error) || !stillSignedIn()) return 'wait';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@field-team-tracker/core/time';
-import { ApiError, http, reads, useOnlineAction } from '@/api';
+import { http, reads, useOnlineAction } from '@/api';
 import { Button, showToast } from '@/components';
 import { t } from '@/i18n';
 import { shareFile } from '@/platform/share-file';
@@ -12,14 +12,11 @@ const CSV = { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' };
 
 async function downloadCsv(filter: AttendanceChoices & { asOf?: string }): Promise<SharedFile> {
   const [, path, params] = reads.attendance(filter).queryKey;
-  const { data, headers } = await http.get<ArrayBuffer>(`${path}.csv`, {
+  const { data } = await http.get<ArrayBuffer>(`${path}.csv`, {
     params,
     responseType: 'arraybuffer',
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
-  // A hotel's Wi-Fi answers with its own page, which must not be saved as the report.
-  if (!String(headers['content-type']).startsWith(CSV.mimeType))
-    throw new ApiError(t('connection.errors.needed'), null);
   return { ...CSV, name: `attendance-${filter.from}-to-${filter.to}.csv`, bytes: new Uint8Array(data) };
 }
 

@@ -69,6 +69,7 @@ export const connection = {
   errors: {
     needed: 'Connection needed. Check your network and try again.',
     unexpected: 'Something went wrong. Try again in a moment.',
+    tooLarge: 'This is more than the server’s proxy accepts. Ask whoever runs the server to raise its limit.',
     signedOut: 'You’ve been signed out. Sign in and try again.',
     storageFull:
       'This couldn’t be saved, because the device’s storage is full. Free some space and try again.',
