@@ -1,11 +1,15 @@
 import type { Session } from '@field-team-tracker/core/contract';
+import { onlineManager } from '@tanstack/react-query';
 import { confirm } from '@/components/confirm';
 import { t } from '@/i18n';
 import { otherTabs } from '@/platform/other-tabs';
+import { wipeSharedFiles } from '@/platform/share-file';
 import { closeCache, openCache, wipeStoredCache } from './cache-storage';
 import { readEdits, wipeEdits } from './edits/edit-storage';
 import { reloadQueue, showEdits } from './edits/queue-state';
+import type { ApiError } from './errors';
 import { http } from './http';
+import { serverAddress } from './server-address';
 import { currentSession, sessionState } from './session-state';
 import { readSession, SESSION_KEY, wipeSession, writeSession } from './session-storage';
 
@@ -38,7 +42,6 @@ export async function restoreSession() {
 
 /** Takes the answer of a sign-in, a registration or a joining. The route guards do the rest. */
 export async function signIn(session: Session) {
-  await wipeEdits({ keepFor: session.member.uid });
   await writeSession(session);
   await enter(session);
 }
@@ -47,13 +50,31 @@ async function wipeAllButEdits() {
   forgetInMemory();
   await wipeSession();
   await wipeStoredCache();
+  wipeSharedFiles();
 }
 
-/** Signs out at once and wipes the device. For after deleting the account or the company. */
+/** Signs out at once and wipes what is this member's. For after deleting the account or the company. */
 export async function forgetSession() {
+  const uid = sessionState.get().latest?.member.uid;
   leave();
-  await wipeAllButEdits();
-  await wipeEdits();
+  await Promise.all([uid && wipeEdits(uid), wipeAllButEdits()]);
+}
+
+/**
+ * Ends the session on the server, now or when it is next reached. The token waits in memory only, since
+ * signing out must leave none on the device; if the app closes first, the session expires unused.
+ */
+function revokeSession() {
+  const headers = { Authorization: `Bearer ${currentSession()?.token}` };
+  const address = serverAddress.get();
+  const stop = onlineManager.subscribe((online) => online && attempt());
+  function attempt() {
+    if (address !== serverAddress.get()) return stop();
+    http
+      .post('/auth/logout', undefined, { headers })
+      .then(stop, (error: ApiError) => error.unreachable || stop());
+  }
+  attempt();
 }
 
 /** Warns first if edits are unsent. Resolves to false if the member chooses to stay. */
@@ -69,14 +90,13 @@ export async function signOut(): Promise<boolean> {
       destructive: true,
     }));
   if (!mayLeave) return false;
-  // Offline this fails, and the session, whose token is wiped here, expires unused.
-  http.post('/auth/logout').catch(() => undefined);
+  revokeSession();
   await forgetSession();
   return true;
 }
 
 export function watchSession(): () => void {
-  // After a 401 the edits stay, for when the same member signs in again.
+  // After a 401 the edits stay, unseen by whoever else signs in, until the same member does.
   const stopExpiry = sessionState.subscribe(() => {
     if (sessionState.get().status === 'expired') void wipeAllButEdits();
   });

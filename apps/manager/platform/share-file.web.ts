@@ -8,3 +8,6 @@ export async function shareFile({ name, bytes, mimeType }: SharedFile): Promise<
   // Safari reads the address only once the user has allowed the download.
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }
+
+/** A download leaves no copy with the app. */
+export function wipeSharedFiles() {}

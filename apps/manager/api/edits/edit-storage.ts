@@ -46,7 +46,4 @@ export const writeEdit = ({ key, ...stored }: QueuedEdit) =>
 
 export const removeEdit = (key: string) => AsyncStorage.removeItem(key);
 
-export async function wipeEdits({ keepFor }: { keepFor?: string } = {}) {
-  const keys = await keysUnder(EDITS_ROOT);
-  await removeKeys(keys.filter((key) => !keepFor || !key.startsWith(prefixOf(keepFor))));
-}
+export const wipeEdits = async (uid: string) => removeKeys(await keysUnder(prefixOf(uid)));

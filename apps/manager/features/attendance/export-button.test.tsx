@@ -1,13 +1,23 @@
 import { shareAsync } from 'expo-sharing';
-import { minutesAgo, network, newCompany, openApp, press, screen, waitFor } from '@/test';
+import { signOut } from '@/api';
+import { act, minutesAgo, network, newCompany, openApp, press, screen, waitFor } from '@/test';
 
 const mockDisk = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: class {
+    constructor(parent, name) {
+      this.uri = `${parent}/${name}`;
+    }
+    exists = true;
+    delete() {
+      [...mockDisk.keys()].filter((uri) => uri.startsWith(this.uri)).forEach((uri) => mockDisk.delete(uri));
+    }
+  },
   File: class {
     constructor(folder, name) {
-      this.uri = `${folder}/${name}`;
+      this.uri = `${folder.uri}/${name}`;
     }
     create() {}
     write(bytes) {
@@ -38,7 +48,7 @@ test('shares the server’s bytes, byte-order mark included, as of the moment on
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
 
   const [uri, options] = shareAsync.mock.lastCall;
-  expect(uri).toMatch(new RegExp(`^file:///cache/attendance-.{10}-to-${company.today}\\.csv$`));
+  expect(uri).toMatch(new RegExp(`^file:///cache/shared/attendance-.{10}-to-${company.today}\\.csv$`));
   expect(options).toMatchObject({ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   const bytes = mockDisk.get(uri);
   expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
@@ -76,4 +86,12 @@ test.each([
   await press('Export CSV');
   expect(await screen.findByText(/^Connection needed/)).toBeOnTheScreen();
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('the app’s copy of an export is gone after signing out', async () => {
+  await openReport();
+  await press('Export CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  await act(signOut);
+  expect(mockDisk.size).toBe(0);
 });
