@@ -1,56 +1,48 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query } from '@tanstack/react-query';
-import { z } from 'zod';
-import { isPaged } from './pages';
+import { decodeEntry, encodeEntry } from './cache-entry';
 import { queryClient } from './query-client';
-import { keysUnder, parseJson, readUnder, removeKeys } from './storage';
+import { keysUnder, readUnder, removeKeys } from './storage';
 
 const ROOT = 'cache.';
 /** Raise the version when an answer's shape changes: older entries are then dropped. */
 const prefixOf = (uid: string) => `${ROOT}v1/${uid}/`;
 
-// In characters. Android holds 2 MB an entry and 6 MB in all, and waiting edits must always find room.
-const MAX_ENTRY = 600_000;
-const MAX_TOTAL = 1_600_000;
+// In characters. Android holds 6 MB and a browser 5 MB, and waiting edits must always find room.
+const MAX_TOTAL = 2_000_000;
 const MAX_ENTRIES = 200;
 const WRITE_DELAY_MS = 100;
 
-const entrySchema = z.object({ queryKey: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() });
-
-/** What the tabs open with. Searches and single days make way for these, never the reverse. */
-const isMainScreen = ([, path, params]: readonly unknown[]) =>
-  /^\/\w+$/.test(String(path)) && Object.keys(params ?? {}).every((name) => name === 'limit');
-
-/** A list that is too long keeps its first pages; anything else that is too long is not stored. */
-function serialise(queryKey: readonly unknown[], data: unknown, updatedAt: number): string | null {
-  const text = JSON.stringify({ queryKey, data, updatedAt });
-  if (text.length <= MAX_ENTRY) return text;
-  if (!isPaged(data) || data.pages.length < 2) return null;
-  const kept = Math.floor(data.pages.length / 2);
-  const firstPages = { pages: data.pages.slice(0, kept), pageParams: data.pageParams.slice(0, kept) };
-  return serialise(queryKey, firstPages, updatedAt);
+/** Searches and single days make way for what the tabs open with, and all of those for Team. */
+function rankOf([area, path, params]: readonly unknown[]) {
+  if (area === 'team') return 2;
+  return Number(/^\/\w+$/.test(String(path)) && Object.keys(params ?? {}).every((name) => name === 'limit'));
 }
 
-const stored = new Map<string, { size: number; updatedAt: number; main: boolean }>();
+const stored = new Map<string, { size: number; updatedAt: number; rank: number }>();
 let stopStoring = () => {};
 
 async function makeRoom() {
   let total = 0;
   const surplus = [...stored]
-    .sort(([, a], [, b]) => Number(b.main) - Number(a.main) || b.updatedAt - a.updatedAt)
-    .filter(([, { size }], index) => (total += size) > MAX_TOTAL || index >= MAX_ENTRIES)
+    .sort(([, a], [, b]) => b.rank - a.rank || b.updatedAt - a.updatedAt)
+    .filter(([, { size }], index) => {
+      const fits = total + size <= MAX_TOTAL && index < MAX_ENTRIES;
+      if (fits) total += size;
+      return !fits;
+    })
     .map(([key]) => key);
   surplus.forEach((key) => stored.delete(key));
   await removeKeys(surplus);
 }
 
 async function store(key: string, { queryKey, state }: Query) {
-  const text = serialise(queryKey, state.data, state.dataUpdatedAt);
+  const text = encodeEntry({ queryKey, data: state.data, updatedAt: state.dataUpdatedAt });
   if (!text) {
     stored.delete(key);
     return AsyncStorage.removeItem(key);
   }
-  stored.set(key, { size: text.length, updatedAt: state.dataUpdatedAt, main: isMainScreen(queryKey) });
+  stored.set(key, { size: text.length, updatedAt: state.dataUpdatedAt, rank: rankOf(queryKey) });
   await makeRoom();
   if (stored.has(key)) await AsyncStorage.setItem(key, text);
 }
@@ -61,11 +53,11 @@ export async function openCache(uid: string) {
   const prefix = prefixOf(uid);
   await removeKeys((await keysUnder(ROOT)).filter((key) => !key.startsWith(prefix)));
   for (const [key, text] of await readUnder(prefix)) {
-    const entry = parseJson(entrySchema, text);
+    const entry = decodeEntry(text);
     if (!entry || !text) continue;
     const { queryKey, data, updatedAt } = entry;
     queryClient.setQueryData(queryKey, data, { updatedAt });
-    stored.set(key, { size: text.length, updatedAt, main: isMainScreen(queryKey) });
+    stored.set(key, { size: text.length, updatedAt, rank: rankOf(queryKey) });
   }
   // However recent, a stored answer may predate a change made just before the app closed.
   void queryClient.invalidateQueries({ refetchType: 'none' });
