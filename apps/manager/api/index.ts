@@ -17,6 +17,7 @@
  *   const removal = useOnlineAction(() => http.delete(`/customers/${id}`), { refreshes: ['customers'] });
  */
 export { serverNow, useNow } from './clock';
+export { passesFilter } from './customer-filter';
 export { changedFields } from './edits/changed-fields';
 export type { Edit } from './edits/edit';
 export type { QueuedEdit } from './edits/edit-storage';

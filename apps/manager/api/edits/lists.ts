@@ -1,14 +1,10 @@
 import type * as Api from '@field-team-tracker/core/contract';
 import { foldText } from '@field-team-tracker/core/text';
-import { localDate } from '@field-team-tracker/core/time';
-import { serverNow } from '../clock';
+import { isDue, passesFilter, today } from '../customer-filter';
 import type { CustomerFilter, NoteFilter } from '../reads';
 import { currentSession } from '../session-state';
 import { recordIdOf, type Edit } from './edit';
 import { customerAfter, employeeAfter } from './records';
-
-const today = () => localDate(serverNow(), currentSession()?.company.timeZone ?? 'UTC');
-const isDue = ({ followUpDate }: Api.Customer) => followUpDate !== null && followUpDate <= today();
 
 const idsIn = (edits: Edit[], record: 'Customer' | 'Employee') => [
   ...new Set(edits.filter(({ kind }) => kind.endsWith(record)).map(recordIdOf)),
@@ -50,21 +46,8 @@ export function customersAfter(page: Api.Page<Api.Customer>, edits: Edit[], filt
     (row) => row.id,
     (id, row) => {
       const customer = customerAfter(id, edits, row);
-      if (!customer) return undefined;
       // The server matched a listed row to the search, by rules that are its own.
-      const found =
-        row ??
-        foldText(`${customer.name} ${customer.phone ?? ''} ${customer.address ?? ''}`).includes(
-          foldText(filter.q ?? ''),
-        );
-      const { tag = customer.tag, assigneeId = customer.assigneeId, due = isDue(customer) } = filter;
-      return (
-        found &&
-        tag === customer.tag &&
-        assigneeId === customer.assigneeId &&
-        due === isDue(customer) &&
-        customer
-      );
+      return customer && passesFilter(row ? { ...filter, q: '' } : filter)(customer) && customer;
     },
   );
   return { ...page, items };

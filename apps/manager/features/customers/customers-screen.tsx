@@ -1,13 +1,15 @@
+import { withCommas } from '@field-team-tracker/core/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { reads, refreshAreas, usePagedRead, useToday } from '@/api';
-import { EmptyState, List, QueryView, Screen, SearchBox } from '@/components';
+import { refreshAreas, useToday } from '@/api';
+import { EmptyState, InfoStrip, List, QueryView, Screen, SearchBox } from '@/components';
 import { ReviewsLink } from '@/features/notes/reviews-link';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { CustomerCard } from './customer-card';
 import { CustomerFilters, type Filters } from './customer-filters';
+import { useCustomerList } from './use-customer-list';
 
 const TYPING_PAUSE_MS = 250;
 /** The server refuses a longer search. */
@@ -19,7 +21,7 @@ export function CustomersScreen() {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   const [q] = useDebounce([...search.trim()].slice(0, SEARCH_LENGTH).join(''), TYPING_PAUSE_MS);
-  const list = usePagedRead(reads.customers({ q, ...filters }), { keepPrevious: true });
+  const list = useCustomerList({ q, ...filters });
   const narrowed = q !== '' || Object.values(filters).some(Boolean);
   const hasNone = !narrowed && !search && !list.isPlaceholderData && list.data?.items.length === 0;
 
@@ -62,6 +64,9 @@ export function CustomersScreen() {
           <>
             <SearchBox value={search} onChangeText={setSearch} placeholder={t('customers.search')} />
             <CustomerFilters value={filters} onChange={setFilters} />
+            {list.searchedOnly !== null && (
+              <InfoStrip text={t('customers.searchedOnly', { total: withCommas(list.searchedOnly) })} />
+            )}
           </>
         )
       }

@@ -1,9 +1,6 @@
 import type { Employee } from '@field-team-tracker/core/contract';
-import { foldText } from '@field-team-tracker/core/text';
+import { foldText, searchFor } from '@field-team-tracker/core/text';
 import { useMemo } from 'react';
-
-const LOOKS_LIKE_PHONE = /^[\d\s()+.-]+$/;
-const SHORTEST_PHONE_SEARCH = 4;
 
 /** Those whose name or code holds every word typed, or whose number holds the digits. */
 export function useEmployeeSearch(employees: Employee[] | undefined, search: string): Employee[] {
@@ -16,15 +13,9 @@ export function useEmployeeSearch(employees: Employee[] | undefined, search: str
     [employees],
   );
   return useMemo(() => {
-    const words = foldText(search).split(' ');
-    // A national number's leading 0 is not part of the stored one.
-    const digits = LOOKS_LIKE_PHONE.test(search) ? search.replace(/\D/g, '').replace(/^0+/, '') : '';
-    const byPhone = digits.length >= SHORTEST_PHONE_SEARCH;
+    const matches = searchFor(search);
     return index
-      .filter(
-        ({ employee, text }) =>
-          words.every((word) => text.includes(word)) || (byPhone && employee.phone.includes(digits)),
-      )
+      .filter(({ employee, text }) => matches(text, employee.phone))
       .map(({ employee }) => employee);
   }, [index, search]);
 }

@@ -19,6 +19,7 @@ export const customers = {
     title: 'No customers yet',
     message: 'Add the places that your team visits, and each visit is checked against them.',
   },
+  searchedOnly: 'Only the {{total}} customers kept on this device were searched.',
   noMatches: { title: 'No customers match', message: 'Check the spelling, or take a filter off.' },
   pin: {
     title: 'Location',
