@@ -4,6 +4,7 @@ import { useTranslation } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+import { MODAL_LOOK } from './modal-look';
 import { Text } from './text';
 
 export interface Question {
@@ -33,13 +34,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const accent = destructive ? 'danger' : 'primary';
   if (!props.visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => loading || onCancel()}
-    >
+    <Modal {...MODAL_LOOK} aria-label={title} onRequestClose={() => loading || onCancel()}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={[styles.dialog, { borderColor: colors[accent] }]}>

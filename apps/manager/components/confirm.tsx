@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 import { ConfirmDialog, type Question } from './confirm-dialog';
 
 interface OpenQuestion {
@@ -29,6 +30,13 @@ export function confirm(question: Question): Promise<boolean> {
     };
     setOpen({ question, answer });
   });
+}
+
+const IOS_FADE_MS = 500;
+
+/** Await this between an answer and a sheet: iOS never shows a modal that opens while another closes. */
+export async function dialogGone() {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_FADE_MS));
 }
 
 export function ConfirmHost() {

@@ -1,7 +1,7 @@
 export { Avatar } from './avatar';
 export { Button } from './button';
 export { Card } from './card';
-export { confirm } from './confirm';
+export { confirm, dialogGone } from './confirm';
 export { ConfirmDialog } from './confirm-dialog';
 export { CountBadge } from './count-badge';
 export { DateButton, DateField, TimeField } from './date-field';

@@ -72,7 +72,7 @@ export function OptionList<Value extends string>({
 
   if (!isLongList(options)) {
     return (
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         {options.length === 0 && <EmptyState icon="list-outline" title={t('common.field.noOptions')} />}
         {options.map((option) => (
           <View key={option.value}>{renderOption(option)}</View>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import { IconButton } from './icon-button';
+import { MODAL_LOOK } from './modal-look';
 import { Text } from './text';
 
 interface SheetProps {
@@ -38,7 +39,7 @@ function OpenSheet({ title, onClose, tall, footer, children }: SheetProps) {
   }, [translateY]);
 
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal {...MODAL_LOOK} aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + 56 }]}>
         <View
           aria-hidden

@@ -5,7 +5,7 @@ import { foldText } from '@field-team-tracker/core/text';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { http, messageOf, useOnlineAction } from '@/api';
-import { confirm } from '@/components';
+import { confirm, dialogGone } from '@/components';
 import { t } from '@/i18n';
 import { canShowMap } from '@/platform/map';
 import { formatPin, type CustomerForm, type CustomerValues } from './customer-form';
@@ -65,6 +65,7 @@ export function usePin(form: CustomerForm) {
     if (place || !undecided || missed || !geocoding.online) return values;
     const found = await find();
     if (found || (await ask('askMissing'))) return { ...values, ...found };
+    await dialogGone();
     setPlacing(canShowMap());
     return null;
   }
