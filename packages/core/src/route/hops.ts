@@ -18,9 +18,7 @@ export function hopBetween(from: Ping, to: Ping): Hop {
 
 export function isTooFast(hop: Hop, pace: number): boolean {
   if (hop.mps <= SPEED.limitMps) return false;
-  return (
-    pace < SPEED.fastTrainFromMps || hop.mps > Math.min(pace * WRONG_FIX.speedFactor, SPEED.fastTrainMps)
-  );
+  return pace < SPEED.fastTrainFromMps || hop.mps > Math.min(pace * WRONG_FIX.speedFactor, SPEED.airlinerMps);
 }
 
 /** A jump that neither the phone's reported speed nor the pace accounts for. It may still be real. */

@@ -6,11 +6,10 @@ export const WORST_ACCURACY_M = 100;
 export const SPEED = {
   /** A faster jump adds no distance. Its ping is skipped, unless it proves to be a fast train or a flight. */
   limitMps: 50,
-  /** Beside a hop this fast, a hop over the limit is a train gathering speed... */
+  /** Beside a hop this fast, a hop over the limit is a train or a plane gathering speed... */
   fastTrainFromMps: 45,
-  /** ...up to what no train exceeds. */
-  fastTrainMps: 130,
-  airlinerMps: 300,
+  /** ...up to that of an airliner with the wind behind it. */
+  airlinerMps: 350,
   /** A lower reported speed says nothing: the phone stood still for a moment, or wrote 0 for "unknown". */
   knownFromMps: 0.5,
   onFootMps: 2.5,

@@ -9,6 +9,17 @@ const expectAllCounted = (pings) => {
   expect(distanceM).toBe(plainSum(pings));
 };
 
+/** Ten minutes at the gate, 90 in the air, and eight hours at the far end. */
+function flight(seconds, reported) {
+  let north = 0;
+  return series(34_800 / seconds, (i) => {
+    const airborne = i * seconds - 600;
+    const mps = Math.max(0, Math.min(230, airborne * 2, (5400 - airborne) * 2));
+    north += mps * seconds;
+    return at(i * seconds, north, reported(mps));
+  });
+}
+
 describe('pings that rule themselves out', () => {
   test('a fix at 0,0 is skipped, but the equator is a real place', () => {
     const nowhere = at(60, 0, { lat: 0, lng: 0 });
@@ -67,6 +78,16 @@ describe('wrong fixes', () => {
     expect(metres([at(0, 0), at(60, 0), at(3600, 3000), at(3605, 0), at(3660, 0)])).toBe(0);
   });
 
+  test.each([60, 300].flatMap((seconds) => [300, 900, 6000].map((north) => [seconds, north])))(
+    'a phone at rest that pings every %i s does not travel to one fix %i m off',
+    (seconds, north) => {
+      for (const speedMps of [0, null]) {
+        const route = analyseRoute(along(seconds, [0, 5, 0, north, 5, 0, 5], { speedMps }));
+        expect(route).toMatchObject({ distanceM: 0, stays: { length: 1 }, skipped: { wrongFix: 1 } });
+      }
+    },
+  );
+
   test('a short jump at over 50 m/s is skipped', () => {
     expect(metres(series(20, (i) => at(i, i * 10, { east: i === 9 ? 60 : 0, speedMps: 10 })))).toBe(190);
   });
@@ -118,9 +139,22 @@ describe.each(['reported', 'unknown'])('real travel, with its speed %s', (speed)
     expectAllCounted(along(30, [0, 200, 450, 1050, 450, 200], reported(20)));
   });
 
-  test('an errand seen by one ping, five minutes from its neighbours', () => {
-    const pings = [at(0, 0), at(60, 0, reported(1.2)), at(360, 4000), at(660, 0), at(720, 0)];
-    expect(metres(pings)).toBe(8000);
+  test('an errand seen by two pings, five minutes from their neighbours', () => {
+    expect(metres(along(300, [0, 0, 4000, 4000, 0, 0]))).toBe(8000);
+  });
+
+  test.each([12, 60, 300])('a flight with a ping every %i s loses none, and adds no distance', (seconds) => {
+    const pings = flight(seconds, reported);
+    const { distanceM, usable } = analyseRoute(pings);
+    expect(usable).toEqual(pings);
+    expect(distanceM).toBeLessThan(5000);
+  });
+
+  test('the day goes on after a flight whose signal is lost in the climb', () => {
+    const pings = flight(60, reported).filter((_, i) => i <= 12 || i > 100);
+    const { distanceM, usable } = analyseRoute(pings);
+    expect(usable).toEqual(expect.arrayContaining(pings.slice(13)));
+    expect(distanceM).toBeLessThan(5000);
   });
 
   test('an errand seen by one ping between two long silences', () => {

@@ -11,7 +11,7 @@ export interface FixFilter {
   held: Ping[];
   /** The first ping and how many have followed, while they could all still be a wrong start. */
   opening?: TimedPoint & { count: number };
-  /** The time of the first ping that was skipped since `last`. */
+  /** The time of the newest ping that was skipped since `last`, leaving out any after a silence. */
   skippedAt?: number;
 }
 
@@ -67,12 +67,18 @@ function cameStraightBack({ held, pace }: FixFilter, last: Ping, ping: Ping): bo
   const isDetour = (fix: Ping) =>
     direct <= WRONG_FIX.shortcutShare * (distanceBetween(last, fix) + distanceBetween(fix, ping));
   if (!held.every(isDetour)) return false;
+  const hops = [hopBetween(last, first), hopBetween(final, ping)];
+  if (held.length === 1 && direct <= STAY.radiusM && isLoneJump(hops, pace)) return true;
   // Pings that travel on among themselves are a drive; wrong fixes huddle, or scatter impossibly fast.
   const onward = onwardPace(held);
   const knownPace = Math.max(pace, onward <= SPEED.carMps ? onward : 0);
-  return (
-    isImplausible(hopBetween(last, first), knownPace) || isImplausible(hopBetween(final, ping), knownPace)
-  );
+  return hops.some((hop) => isImplausible(hop, knownPace));
+}
+
+/** At rest, pings are far enough apart for a drive. But a phone that was not silent would have pinged on the way. */
+function isLoneJump(hops: readonly Hop[], pace: number): boolean {
+  if (pace > SPEED.onFootMps) return false;
+  return hops.every((hop) => isUnexplained(hop, pace)) && hops.some(({ ms }) => ms <= WRONG_FIX.silenceMs);
 }
 
 /** The speed of the first hop among these pings. */
@@ -88,8 +94,9 @@ function judgeOldest(filter: FixFilter, listener: FixListener): void {
   const verdict = verdictOn(filter, hop);
   filter.held = [];
   if (verdict === 'real') keep(filter, oldest, hop.mps, listener);
-  else if (verdict === 'wrong') filter.skippedAt ??= oldest.t;
-  else {
+  else if (verdict === 'wrong') {
+    if (!followsSilence(filter, hop)) filter.skippedAt = oldest.t;
+  } else {
     filter.last = null;
     listener.startOver();
     keep(filter, oldest, 0, listener);
@@ -101,7 +108,7 @@ function judgeOldest(filter: FixFilter, listener: FixListener): void {
 function verdictOn(filter: FixFilter, hop: Hop): 'real' | 'wrong' | 'wrongStart' {
   const { held, opening } = filter;
   const onward = onwardPace(held);
-  const pace = Math.max(filter.pace, onward <= SPEED.fastTrainMps ? onward : 0);
+  const pace = Math.max(filter.pace, onward <= SPEED.airlinerMps ? onward : 0);
   const tooFast = isTooFast(hop, pace);
   const farOff = hop.metres > WRONG_FIX.farOffM && isImplausible(hop, pace);
   const confirmed = held.length > WRONG_FIX.mostInARow;
@@ -113,6 +120,10 @@ function verdictOn(filter: FixFilter, hop: Hop): 'real' | 'wrong' | 'wrongStart'
 }
 
 /** A flight, or a fast train with no signal. Skipping its far end would lose hours of the day. */
-function isUnseenJourney({ skippedAt }: FixFilter, hop: Hop): boolean {
-  return (skippedAt ?? hop.to.t) - hop.from.t > WRONG_FIX.silenceMs && hop.mps <= SPEED.airlinerMps;
+function isUnseenJourney(filter: FixFilter, hop: Hop): boolean {
+  return followsSilence(filter, hop) && hop.mps <= SPEED.airlinerMps;
+}
+
+function followsSilence({ skippedAt }: FixFilter, { from, to }: Hop): boolean {
+  return to.t - (skippedAt ?? from.t) > WRONG_FIX.silenceMs;
 }
