@@ -57,6 +57,40 @@ describe('a day that nobody ends', () => {
     expect(await workDay(employee)).toMatchObject({ hours: '13:00', distanceM: 15_600, notEnded: false });
   });
 
+  test('closes 24 hours after its first start, also when it had a break', async () => {
+    const employee = await server.newEmployee();
+    setNow(at('09:00', TUESDAY));
+    await employee.work([], at('09:00'), at('12:00'));
+    await employee.start(at('13:00'));
+    await employee.send([ping(at('17:40'), 0)]);
+    expect(await workDay(employee)).toMatchObject({ hours: '8:40', activeMinutes: 460, open: false });
+  });
+
+  test("stays open through a second shift that starts late on the day's date", async () => {
+    const employee = await server.newEmployee();
+    setNow(at('05:00', TUESDAY));
+    await employee.work([], at('00:10'), at('06:00'));
+    expect(await employee.start(at('22:00'))).toMatchObject({ date: MONDAY, open: true, activeMinutes: 770 });
+  });
+
+  test('keeps what comes after 24 hours, which counts once a real end covers it', async () => {
+    const employee = await server.newEmployee();
+    await employee.start(at('19:00'));
+    const receipt = await employee.send(track(at('19:00'), 3600, 27, (index) => index * 1000));
+    expect(receipt.accepted).toBe(27);
+    expect(await workDay(employee)).toMatchObject({ hours: '24:00', distanceM: 24_000, notEnded: true });
+    const ended = await employee.end(at('21:00', TUESDAY));
+    expect(ended).toMatchObject({ hours: '26:00', distanceM: 26_000, notEnded: false, veryLong: true });
+  });
+
+  test('takes no ping and no end after 48 hours', async () => {
+    const employee = await server.newEmployee();
+    const tooLate = at('09:01') + 2 * DAY;
+    await employee.start(at('09:00'));
+    expect((await employee.send([ping(at('17:00'), 0), ping(tooLate, 0)])).accepted).toBe(1);
+    expect(await employee.end(tooLate)).toMatchObject({ hours: '8:00', notEnded: true });
+  });
+
   test('hands the pings that came after a late start to the new day', async () => {
     const employee = await server.newEmployee();
     await employee.start(at('09:00'));
@@ -67,11 +101,14 @@ describe('a day that nobody ends', () => {
     ]);
   });
 
-  test('that is ended next morning does not swallow the new day', async () => {
+  test.each([
+    ['09:00', '23:58'],
+    ['14:00', '18:58'],
+  ])('from %s, ended next morning, does not swallow the new day', async (start, hours) => {
     const employee = await server.newEmployee();
-    await employee.work([], at('09:00'), at('08:58', TUESDAY));
+    await employee.work([], at(start), at('08:58', TUESDAY));
     expect((await employee.start(at('09:00', TUESDAY))).date).toBe(TUESDAY);
-    expect(await workDay(employee)).toMatchObject({ hours: '23:58', veryLong: true });
+    expect(await workDay(employee)).toMatchObject({ hours, veryLong: true });
   });
 
   test('keeps its ended hours when only a late evening start is left open', async () => {
@@ -109,6 +146,27 @@ describe('deactivating', () => {
     expect(await employee.owner.all(`/reports/attendance?from=${MONDAY}&to=${MONDAY}`)).toMatchObject([
       { hours: '3:00', endAt: toIso(at('12:00')) },
     ]);
+  });
+
+  test('ends a day that was started again by a clock that is ahead', async () => {
+    setNow(at('12:00'));
+    const employee = await server.newEmployee();
+    await employee.start(at('09:00'));
+    await employee.start(at('12:03'));
+    await employee.owner.patch(`/employees/${employee.id}`, { active: false });
+    expect(await workDay(employee)).toMatchObject({ hours: '3:03', open: false });
+  });
+
+  test('is a break for someone who is back on the same date', async () => {
+    setNow(at('12:00'));
+    const { id, owner, start } = await server.newEmployee();
+    await start(at('09:00'));
+    for (const active of [false, true]) await owner.patch(`/employees/${id}`, { active });
+    const { code } = await owner.post(`/employees/${id}/pairing-code`, {});
+    const device = server.caller((await server.caller().post('/companion/pair', { code })).token);
+    setNow(at('15:00'));
+    const day = await device.post('/companion/day/start', { at: toIso(at('14:00')), consent: true });
+    expect(day).toMatchObject({ hours: '6:00', activeMinutes: 240, open: true });
   });
 
   test('pays nothing for the night of a forgotten end', async () => {

@@ -137,6 +137,22 @@ test('a visit on a day that nobody ends stops where the hours stop', async () =>
   expect(await employee.listed()).toMatchObject({ minutes: 10, verified: true });
 });
 
+test('a phone that is still pinging next morning does not keep a visit ongoing', async () => {
+  setNow(at('09:00') + DAY);
+  const employee = await atWork(tenMinutesAt(80));
+  await employee.report(null);
+  await employee.send([ping(Date.now(), 80)]);
+  await endAbandonedVisits(server.app.db, Date.now());
+  expect(await employee.listed()).toMatchObject({ minutes: 10, verified: true });
+});
+
+test('a visit that spans a break stops at the break', async () => {
+  const employee = await atWork(tenMinutesAt(80));
+  await employee.end(at('10:10'));
+  await employee.start(at('11:00'));
+  expect(await employee.report('11:30')).toMatchObject({ minutes: 10, verified: true });
+});
+
 test.each([
   ['arriveAt', '08:00', '08:10'],
   ['leaveAt', '10:00', '09:59'],

@@ -1,6 +1,6 @@
-import { toIso } from '@field-team-tracker/core/time';
+import { HOUR, toIso } from '@field-team-tracker/core/time';
 import { describe, expect, test } from 'vitest';
-import { MONDAY, TUESDAY, at, ping, setNow, useServer } from './support';
+import { MONDAY, TUESDAY, at, ping, setNow, track, useServer } from './support';
 
 const server = useServer();
 const workDay = async (employee, date = MONDAY) => (await employee.day(date)).workDay;
@@ -64,6 +64,21 @@ describe('starts and ends', () => {
     await employee.send(['12:00', '12:30', '13:00'].map((time) => ping(at(time), 0)));
     await employee.end(at('12:00'));
     expect((await storedPings(employee)).map(({ t }) => t)).toEqual([toIso(at('12:00')), toIso(at('13:00'))]);
+  });
+
+  test.each([
+    ['the same day', at('12:00'), '4:00'],
+    ['the next day', at('08:00', TUESDAY), '1:00'],
+    ['a day long after', at('08:00', '2026-06-05'), '1:00'],
+  ])('an end at the instant of a start on %s leaves the new work alone', async (_, instant, hours) => {
+    const employee = await server.newEmployee();
+    setNow(instant + HOUR);
+    await employee.start(at('09:00'));
+    const { date } = await employee.start(instant);
+    await employee.send(track(instant, 60, 3, (index) => index * 100));
+    await employee.end(instant);
+    await employee.end(instant);
+    expect(await workDay(employee, date)).toMatchObject({ open: true, hours, distanceM: 200 });
   });
 
   test('an end that overtakes a start still ends the day', async () => {

@@ -99,7 +99,7 @@ async function expectPingsInsideStretches(employee, days) {
     const { stretches } = JSON.parse((await row.executeTakeFirstOrThrow()).record);
     const isTracked = (t) => {
       const stretch = stretches.findLast(({ from }) => from <= t);
-      return stretch && t <= (stretch.to ?? stretch.from + 24 * HOUR);
+      return stretch && t <= (stretch.to ?? stretch.from + 48 * HOUR);
     };
     const pings = await employee.owner.all(`/work-days/${id}/pings`);
     expect(pings.filter(({ t }) => !isTracked(Date.parse(t)))).toEqual([]);

@@ -23,6 +23,14 @@ test('an end from before the corrected start leaves no hours, never fewer', asyn
   expect(await end(at('10:00'))).toMatchObject({ minutes: 0, hours: '0:00', endAt: toIso(at('11:00')) });
 });
 
+test.each(['16:00', '19:00'])('a corrected end stands over a late break and an end at %s', async (time) => {
+  const { correct, start, end } = await startedAt('09:00');
+  await correct(MONDAY, 'endAt', at('17:00'));
+  await end(at('12:00'));
+  await start(at('13:00'));
+  expect(await end(at(time))).toMatchObject({ hours: '8:00', breakMinutes: 60 });
+});
+
 test("a corrected end gives way to the next day's start", async () => {
   const { correct, start, monday } = await startedAt('18:00');
   await correct(MONDAY, 'endAt', at('08:00', TUESDAY));

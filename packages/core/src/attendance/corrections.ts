@@ -1,8 +1,6 @@
 import { HOUR, localDate } from '../time';
-import { countedRuns, firstOf, lastOf, type DayRecord } from './record';
+import { LONGEST_DAY_HOURS, countedRuns, firstOf, lastOf, type DayRecord } from './record';
 import type { DatedRecord } from './starts-and-ends';
-
-const LONGEST_DAY_HOURS = 48;
 
 export interface CorrectedTimes {
   startAt?: number;

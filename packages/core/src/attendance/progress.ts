@@ -1,5 +1,5 @@
-import { addPing, readRoute, startRoute, type Ping, type RouteFold } from '../route';
-import { countedRuns, lastOf, type DayRecord } from './record';
+import { MOVEMENT, addPing, readRoute, startRoute, type Ping, type RouteFold } from '../route';
+import { countedRuns, lapsesAt, lastOf, type DayRecord } from './record';
 
 export interface DayPing extends Ping {
   mocked: boolean;
@@ -49,6 +49,7 @@ export const canAdvance = ({ lastPingAt, seenAt, checkpoint }: DayProgress, t: n
 /** Adds pings, in time order and all later than those before, to `progress`. */
 export function advanceProgress(progress: DayProgress, record: DayRecord, pings: readonly DayPing[]): void {
   const runs = countedRuns(record);
+  const cutOff = Math.min(record.notEndedAfter, lapsesAt(record));
   for (const ping of pings) {
     progress.pingCount += 1;
     progress.lastPingAt = ping.t;
@@ -57,7 +58,7 @@ export function advanceProgress(progress: DayProgress, record: DayRecord, pings:
     );
     if (!run) continue;
 
-    const standsUnended = run.to !== null || ping.t <= record.notEndedAfter;
+    const standsUnended = run.to !== null || ping.t <= cutOff;
     if (!standsUnended && progress.cappedAt === progress.seenAt) readFigures(progress);
     if (progress.checkpoint?.runFrom !== run.from) {
       progress.checkpoint = { runFrom: run.from, earlierM: readFigures(progress), fold: startRoute() };
@@ -65,7 +66,6 @@ export function advanceProgress(progress: DayProgress, record: DayRecord, pings:
     addPing(progress.checkpoint.fold, ping);
     if (standsUnended) progress.cappedAt = ping.t;
     progress.seenAt = ping.t;
-    progress.speedMps = ping.speedMps;
     progress.batteryPct = ping.batteryPct ?? progress.batteryPct;
     progress.mocked ||= ping.mocked;
   }
@@ -76,12 +76,15 @@ export function advanceProgress(progress: DayProgress, record: DayRecord, pings:
 /** Brings the figures up to the fold, and gives the distance unrounded. */
 function readFigures(progress: DayProgress): number {
   if (!progress.checkpoint) return 0;
-  const { distanceM, position, movedAt } = readRoute(progress.checkpoint.fold);
+  const { distanceM, position, speedMps, movedAt } = readRoute(progress.checkpoint.fold);
   const metres = progress.checkpoint.earlierM + distanceM;
   progress.distanceM = Math.round(metres);
   if (progress.cappedAt === progress.seenAt) progress.cappedM = progress.distanceM;
   progress.lat = position?.lat ?? null;
   progress.lng = position?.lng ?? null;
+  // A phone that drove into a garage goes on pinging, with no usable fix to say that it has stopped.
+  const isRecent = position && (progress.seenAt ?? 0) - position.t <= MOVEMENT.withinMs;
+  progress.speedMps = isRecent ? speedMps : null;
   progress.movedAt = movedAt;
   return metres;
 }

@@ -1,4 +1,8 @@
-import { DAY } from '../time';
+import { DAY, HOUR } from '../time';
+
+export const LONGEST_DAY_HOURS = 48;
+/** A second shift on one date must not lapse while it is being worked. */
+const LEAST_AFTER_A_START = 12 * HOUR;
 
 /** From a start to its end, both included. `to` is null until an end is reported. */
 export interface Stretch {
@@ -16,7 +20,7 @@ export interface DayRecord {
   /** When a later day started or the employee was deactivated: an unended day is over by then. */
   cutShortAt?: number;
   correctedStart?: number;
-  /** `through` is the last start at the time. Work that began after it is not cut off. */
+  /** `through` is the last start at the time. Work that began after both is not cut off. */
   correctedEnd?: { at: number; through: number };
   /** The next day's counted start, where a correction could make the two overlap. Nothing later counts here. */
   nextStartAt?: number;
@@ -27,7 +31,11 @@ export const lastOf = (stretches: readonly Stretch[]) => stretches.at(-1) as Str
 
 /** When a day that nobody ends stops counting up. */
 export const lapsesAt = ({ stretches, cutShortAt = Infinity }: DayRecord) =>
-  Math.min(lastOf(stretches).from + DAY, cutShortAt);
+  Math.min(Math.max(firstOf(stretches).from + DAY, lastOf(stretches).from + LEAST_AFTER_A_START), cutShortAt);
+
+/** Until when an unended day keeps what its device reports, since a real end or a correction may yet cover it. */
+export const trackedUntil = ({ stretches, cutShortAt = Infinity }: DayRecord) =>
+  Math.min(firstOf(stretches).from + LONGEST_DAY_HOURS * HOUR, cutShortAt);
 
 /** The last stretch to have started by this time. */
 export const stretchBefore = ({ stretches }: DayRecord, at: number) =>
@@ -36,7 +44,7 @@ export const stretchBefore = ({ stretches }: DayRecord, at: number) =>
 /** Whether the employee had tracking switched on at this time. Corrections do not change that. */
 export function isTracked(record: DayRecord, at: number): boolean {
   const stretch = stretchBefore(record, at);
-  return stretch !== undefined && at <= (stretch.to ?? lapsesAt(record));
+  return stretch !== undefined && at <= (stretch.to ?? trackedUntil(record));
 }
 
 /** The unbroken runs of work that the device reported: a start with no end before it makes no break. */
@@ -70,8 +78,8 @@ function endingAt(
   stretches: readonly Stretch[],
   { at, through }: { at: number; through: number },
 ): Stretch[] {
-  const kept = stretches.filter(({ from }) => from <= through && from < at);
-  const later = stretches.filter(({ from, to }) => from > through && (to === null || to > at));
+  const kept = stretches.filter(({ from }) => from < at);
+  const later = stretches.filter(({ from }) => from > through && from >= at);
   const last = kept.pop();
   return [...kept, { from: last?.from ?? at, to: at }, ...later];
 }

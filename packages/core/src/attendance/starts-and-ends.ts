@@ -1,10 +1,14 @@
 import { dueShiftDate, lateAfter, notEndedAfter, type Schedule } from '../status';
-import { HOUR, localDate } from '../time';
+import { HOUR, addDays, instantAt, localDate } from '../time';
 import { firstOf, isTracked, lastOf, stretchBefore, type DayRecord } from './record';
 
 const LONGEST_NIGHT_BREAK = 4 * HOUR;
 /** Past this age, an end just before a start is yesterday's forgotten end and not a break. */
 const OLDEST_DAY_TO_CONTINUE = 20 * HOUR;
+/** So is an end this long after the day became "not ended": the next morning. */
+const OVERNIGHT = 10 * HOUR;
+/** How long before a shift that begins around midnight a start is early for it, and not late for the last. */
+const EARLIEST_START = 2 * HOUR;
 
 export interface DatedRecord {
   date: string;
@@ -17,7 +21,10 @@ export function hoursFor(
   schedule: Schedule,
   startAt: number,
 ): Pick<DayRecord, 'lateAfter' | 'notEndedAfter'> {
-  const shiftDate = dueShiftDate(schedule, startAt) ?? localDate(startAt, schedule.timeZone);
+  const date = localDate(startAt, schedule.timeZone);
+  const tomorrow = addDays(date, 1);
+  const isEarly = instantAt(tomorrow, schedule.dayStart, schedule.timeZone) - startAt <= EARLIEST_START;
+  const shiftDate = isEarly ? tomorrow : (dueShiftDate(schedule, startAt) ?? date);
   return {
     lateAfter: lateAfter(schedule, shiftDate),
     notEndedAfter: notEndedAfter(startAt, schedule.dayEnd, schedule.timeZone),
@@ -39,10 +46,10 @@ export function dayForStart<Day extends DatedRecord>(
   return next && next.date <= fresh.date ? next : fresh;
 }
 
-function carriesOn({ stretches }: DayRecord, at: number): boolean {
+function carriesOn({ stretches, notEndedAfter: flaggedAt }: DayRecord, at: number): boolean {
   const last = lastOf(stretches);
   if (at < (last.to ?? last.from)) return true;
-  if (last.to === null) return false;
+  if (last.to === null || last.to - flaggedAt > OVERNIGHT) return false;
   return at - last.to <= LONGEST_NIGHT_BREAK && at - firstOf(stretches).from <= OLDEST_DAY_TO_CONTINUE;
 }
 
@@ -60,10 +67,11 @@ export function withStart(record: DayRecord, at: number): DayRecord {
   return { ...record, stretches };
 }
 
-/** Closes the stretch that holds this time. Null if none does. */
+/** Closes the stretch that holds this time; at the instant of a start, an unended one before it. Null if none does. */
 export function withEnd(record: DayRecord, at: number): DayRecord | null {
   if (!isTracked(record, at)) return null;
-  const holder = stretchBefore(record, at);
+  const earlier = stretchBefore(record, at - 1);
+  const holder = earlier?.to === null ? earlier : stretchBefore(record, at);
   const stretches = record.stretches.map((stretch) =>
     stretch === holder ? { ...stretch, to: at } : stretch,
   );

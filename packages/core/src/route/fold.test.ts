@@ -10,7 +10,12 @@ function read(pings) {
 const placeOf = ({ lat, lng, t }) => ({ lat, lng, t });
 
 test('with no usable ping there is no position', () => {
-  expect(read([at(0, 0, { accuracyM: 900 })])).toEqual({ distanceM: 0, position: null, movedAt: null });
+  expect(read([at(0, 0, { accuracyM: 900 })])).toEqual({
+    distanceM: 0,
+    position: null,
+    speedMps: null,
+    movedAt: null,
+  });
 });
 
 test('the position is the newest ping', () => {

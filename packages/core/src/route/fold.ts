@@ -15,6 +15,8 @@ export interface RouteReading {
   distanceM: number;
   /** The newest usable ping. */
   position: TimedPoint | null;
+  /** As that ping reported it. */
+  speedMps: number | null;
   /** The time of the newest usable ping, of the 5 minutes before `position`, that lies over 50 m from it. */
   movedAt: number | null;
 }
@@ -37,6 +39,7 @@ export function readRoute(fold: RouteFold): RouteReading {
   return {
     distanceM: lengthOf(track),
     position: last && { lat: last.lat, lng: last.lng, t: last.t },
+    speedMps: last && last.speedMps,
     movedAt: last && lastMovedAt(trail, last),
   };
 }

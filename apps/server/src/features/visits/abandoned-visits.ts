@@ -5,17 +5,22 @@ import type { Database } from '../../db/schema';
 import { loadDay } from '../day/stored-days';
 import { judgeVisits } from './judge-visits';
 
+/** A device whose pings have got this far past an arrival has no leaving time waiting to be sent. */
+const LONG_PAST = 12 * HOUR;
+
 /** Ends the visits still ongoing on days that have lapsed. A device that is sending its backlog is left to finish. */
 export async function endAbandonedVisits(database: Database, now: number): Promise<void> {
-  const quietDays = await database
+  const days = await database
     .selectFrom('visits')
     .innerJoin('dayProgress', 'dayProgress.workDayKey', 'visits.workDayKey')
     .select(['visits.companyKey', 'visits.workDayKey', 'employeeKey'])
     .distinct()
     .where('leaveAt', 'is', null)
-    .where('updatedAt', '<', now - HOUR)
+    .where((eb) =>
+      eb.or([eb('updatedAt', '<', now - HOUR), eb('lastPingAt', '>', eb('arriveAt', '+', LONG_PAST))]),
+    )
     .execute();
-  for (const { companyKey, workDayKey, employeeKey } of quietDays) {
+  for (const { companyKey, workDayKey, employeeKey } of days) {
     await new CompanyDb(database, companyKey).transaction(async (db) => {
       await db.lock('employees', employeeKey);
       const day = await loadDay(db, workDayKey);

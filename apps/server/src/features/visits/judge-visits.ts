@@ -1,4 +1,4 @@
-import { figuresOf, joined, lapsesAt, type Stretch } from '@field-team-tracker/core/attendance';
+import { figuresOf, joined, trackedUntil, type Stretch } from '@field-team-tracker/core/attendance';
 import { VISIT_MARGIN, measureVisit, verdictOf, type VisitMeasure } from '@field-team-tracker/core/visits';
 import type { CompanyDb } from '../../db/company-db';
 import type { Row } from '../../db/schema';
@@ -52,7 +52,7 @@ async function judge(db: CompanyDb, day: StoredDay, visit: Row<'visits'>, abando
 /** A visit cannot outlast its stretch. One that nobody left stops where its day's hours stop. */
 function leaveOf(visit: Row<'visits'>, day: StoredDay, run: Stretch | undefined, abandoned: boolean) {
   const { record, progress } = day;
-  const lastPossible = run?.to ?? lapsesAt(record);
+  const lastPossible = run?.to ?? trackedUntil(record);
   if (visit.reportedLeaveAt !== null) return Math.min(visit.reportedLeaveAt, lastPossible);
   if (run?.to) return run.to;
   const { endAt, countedUntil } = figuresOf(record, progress, Infinity);
