@@ -27,6 +27,24 @@ describe('live status', () => {
     expect(await (await liveAfter(pings)).live()).toMatchObject({ status, lastSeenAt: pings.at(-1).t });
   });
 
+  test.each([
+    ['an inaccurate ping', 0, { accuracyM: 900 }],
+    ['a fix at 0,0', 0, { lat: 0, lng: 0 }],
+    ['a wrong fix', 50_000, {}],
+  ])('takes no speed from %s', async (_, north, fields) => {
+    const pings = [
+      ...track(at('11:55'), 60, 4, () => 0),
+      ping(at('11:59'), north, { speedMps: 9, ...fields }),
+    ];
+    expect((await (await liveAfter(pings)).live()).status).toBe('stationary');
+  });
+
+  test('does not stay moving when the last usable ping is long past', async () => {
+    const indoors = track(at('11:45'), 300, 4, () => 0, { accuracyM: 900 });
+    const employee = await liveAfter([ping(at('11:44'), 0, { speedMps: 9 }), ...indoors]);
+    expect((await employee.live()).status).toBe('stationary');
+  });
+
   test('turns offline just after the offline minutes, and is then on the attention list', async () => {
     const employee = await liveAfter([ping(at('10:00'), 0, { speedMps: 8 })], at('10:15:00'));
     expect((await employee.live()).status).toBe('moving');
@@ -115,6 +133,24 @@ describe('not started', () => {
     expect(await employee.listedAt(at('01:00', TUESDAY))).toHaveLength(1);
     await employee.work([], at('22:00'), at('00:30', TUESDAY));
     expect(await employee.listedAt(at('01:00', TUESDAY))).toEqual([]);
+  });
+
+  test("applies though yesterday's day was left open, but not to someone working through the night", async () => {
+    const [forgot, onNights] = [await hiredLastWeek(), await hiredLastWeek()];
+    setNow(at('22:00'));
+    await forgot.start(at('11:00'));
+    await onNights.start(at('22:00'));
+    expect(await forgot.listedAt(at('09:31', TUESDAY))).toMatchObject([{ date: TUESDAY }]);
+    expect(await onNights.listedAt(at('09:31', TUESDAY))).toEqual([]);
+  });
+
+  test('a start just before a midnight shift is neither late nor missing', async () => {
+    const employee = await hiredLastWeek({ dayStart: '00:00', dayEnd: '08:00' });
+    setNow(at('08:00', TUESDAY));
+    const { workDay } = await employee.work([], at('23:55'), at('08:00', TUESDAY));
+    expect(workDay).toMatchObject({ date: MONDAY, lateStart: false });
+    expect(await employee.listedAt(at('09:00', TUESDAY))).toEqual([]);
+    expect(await employee.listedAt(at('00:31', '2026-06-03'))).toHaveLength(1);
   });
 
   test('names its cause', async () => {

@@ -10,7 +10,7 @@ export const liveSchema = z.object({
   code: z.string(),
   paired: z.boolean(),
   status: statusSchema,
-  /** Not started, and past the grace period of a working day. */
+  /** No start for the shift that is due, even if an earlier day was left open. */
   overdue: z.boolean(),
   notEnded: z.boolean(),
   /** The work day that this row describes; a night shift's is yesterday. */

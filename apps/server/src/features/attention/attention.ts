@@ -16,7 +16,7 @@ export async function readAttention(db: CompanyDb, now: number): Promise<Attenti
     if (status === 'offline' && lastSeenAt) offline.push({ ...person, lastSeenAt });
     if (!overdue) continue;
     const cause = newcomers.has(employeeId) ? 'added_today' : paired ? null : 'not_paired';
-    notStarted.push({ ...person, cause });
+    notStarted.push({ ...person, date: today, cause });
   }
   offline.sort((a, b) => Date.parse(a.lastSeenAt) - Date.parse(b.lastSeenAt));
   return { now: live.now, offline, notStarted, ...(await dueFollowUps(db, today)) };

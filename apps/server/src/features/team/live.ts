@@ -1,6 +1,6 @@
 import { figuresOf, sightingOf, type DayRecord } from '@field-team-tracker/core/attendance';
 import type { Company, Live, LiveTeam } from '@field-team-tracker/core/contract';
-import { dueShiftDate, workingStatus } from '@field-team-tracker/core/status';
+import { dueShiftDate, lateAfter, workingStatus } from '@field-team-tracker/core/status';
 import { localDate, toIso } from '@field-team-tracker/core/time';
 import type { CompanyDb } from '../../db/company-db';
 import { IS_LATEST } from '../day/stored-days';
@@ -41,6 +41,7 @@ export async function readLive(db: CompanyDb, company: Company, now: number): Pr
   const { offlineMinutes } = company;
   const today = localDate(now, company.timeZone);
   const dueDate = dueShiftDate(company, now);
+  const dueSince = dueDate && lateAfter(company, dueDate);
 
   function toLive(person: Person): Live {
     const live: Live = {
@@ -63,11 +64,12 @@ export async function readLive(db: CompanyDb, company: Company, now: number): Pr
     if (!hasDay(person)) return live;
     const record = JSON.parse(person.record) as DayRecord;
     const figures = figuresOf(record, person, now);
+    // An earlier date's day stands for this shift if it began early for it, or is really still being worked.
+    if (record.lateAfter === dueSince || (figures.open && !figures.notEnded)) live.overdue = false;
     if (!figures.open && person.date < today) return live;
 
     const sighting = sightingOf(record, figures, person, now);
     live.status = figures.open ? workingStatus(sighting, now, offlineMinutes) : 'ended';
-    live.overdue = false;
     live.notEnded = figures.notEnded;
     live.date = person.date;
     live.lastSeenAt = toIso(sighting.lastSeenAt);
