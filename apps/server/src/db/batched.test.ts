@@ -33,3 +33,16 @@ test('a full queue gives 503, and takes its whole weight again once it has empti
     expect(await outcomes([1, 2, 3, 4].map(submit))).toEqual([2, 4, 6, busy]);
   }
 });
+
+test('a patient batch waits for jobs that keep coming, but not for ever', async () => {
+  const run = vi.fn(double);
+  const submit = batched(run, { ...ROOMY, patience: 2 });
+  const jobs = [];
+  for (const job of [1, 2, 3, 4, 5, 6]) {
+    const turn = new Promise(setImmediate);
+    jobs.push(submit(job));
+    await turn;
+  }
+  expect(await outcomes(jobs)).toEqual([2, 4, 6, 8, 10, 12]);
+  expect(run.mock.calls).toEqual([[[1, 2, 3, 4]], [[5, 6]]]);
+});

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { busy } from '../http/errors';
 import { isOutage } from './failures';
 
@@ -13,6 +14,8 @@ interface Options<Job> {
   batchWeight: number;
   /** Past this much waiting work, callers are told to come back later. */
   queueWeight: number;
+  /** While jobs keep coming, a batch waits for them for up to this many more turns of the event loop. */
+  patience?: number;
 }
 
 /**
@@ -21,7 +24,7 @@ interface Options<Job> {
  */
 export function batched<Job, Result>(
   run: (jobs: Job[]) => Promise<Result[]>,
-  { weigh = () => 1, batchWeight, queueWeight }: Options<Job>,
+  { weigh = () => 1, batchWeight, queueWeight, patience = 0 }: Options<Job>,
 ): (job: Job) => Promise<Result> {
   const queue: Waiting<Job, Result>[] = [];
   let queued = 0;
@@ -38,6 +41,10 @@ export function batched<Job, Result>(
   }
 
   async function runNext(): Promise<void> {
+    for (let turn = 0, seen = 0; turn < patience && seen < queued && queued < batchWeight; turn += 1) {
+      seen = queued;
+      await nextTurn();
+    }
     let weight = 0;
     const last = queue.findIndex(({ job }) => (weight += weigh(job)) >= batchWeight);
     queued -= weight;

@@ -22,6 +22,8 @@ export const pingStore = (database: Database) =>
     weigh: ({ pings }) => 4 + pings.length,
     batchWeight: LIMITS.pingsPerRequest,
     queueWeight: 200 * LIMITS.pingsPerRequest,
+    // Requests whose device is still being looked up are a turn behind, and would cost a sync of their own.
+    patience: 3,
   });
 
 async function storePings(db: Database, requests: PingRequest[]): Promise<PingReceipt[]> {
