@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
-import compress from '@fastify/compress';
+import { constants as zlib } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -14,6 +15,18 @@ import { sendError } from './error-handler';
 import { notFound } from './errors';
 import type { App } from './routes';
 import { webApp } from './web-app';
+
+/**
+ * Quick levels, which leave JSON within a tenth of its smallest. An answer that takes a millisecond or two is
+ * compressed on the spot, since a stream would wait behind other requests at each of its steps.
+ */
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: 3 },
+  syncThreshold: 2 ** 19,
+  globalDecompression: false,
+};
 
 export interface AppOptions {
   /** Where log lines go; standard output unless given. */
@@ -41,7 +54,7 @@ export async function buildApp(config: Config, db: Database, options: AppOptions
   guardRoutes(app);
   drainOnClose(app);
 
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, COMPRESSION);
   await app.register(swagger, {
     openapi: {
       info: { title: 'Field Team Tracker', version: VERSION },

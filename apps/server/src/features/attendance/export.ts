@@ -6,7 +6,7 @@ import { formatHours, localTime } from '@field-team-tracker/core/time';
 import Papa from 'papaparse';
 import type { CompanyDb } from '../../db/company-db';
 import { reportScope, type ReportScope } from './scope';
-import { figuresOfRow, withFigures, type WorkDayRow } from './work-days';
+import { figuresOfRow, withFigures, type FiguresRow, type WorkDayRow } from './work-days';
 
 const COLUMNS = ['employee', 'code', 'date', 'start', 'end', 'hours', 'distance_km'];
 
@@ -17,19 +17,15 @@ const asText = (text: string) => (/^[=+\-@\t\r]/.test(text) ? `'${text}` : text)
 const lines = (rows: string[][]) =>
   `${Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })}\r\n`;
 
-function cellsOf(row: WorkDayRow, asOf: number): string[] {
+function cellsOf(
+  row: FiguresRow & Pick<WorkDayRow, 'name' | 'code' | 'timeZone'>,
+  date: string,
+  asOf: number,
+): string[] {
   const { startAt, endAt, minutes, distanceM } = figuresOfRow(row, asOf).figures;
   const end = endAt === null ? '' : localTime(endAt, row.timeZone);
   const start = localTime(startAt, row.timeZone);
-  return [
-    asText(row.name),
-    asText(row.code),
-    row.date,
-    start,
-    end,
-    formatHours(minutes),
-    formatKm(distanceM, 2),
-  ];
+  return [asText(row.name), asText(row.code), date, start, end, formatHours(minutes), formatKm(distanceM, 2)];
 }
 
 /** A date at a time, so that memory stays small and other requests get their turn. */
@@ -37,11 +33,12 @@ async function* chunksOf({ days, asOf }: ReportScope, dates: string[]) {
   yield Papa.BYTE_ORDER_MARK + lines([COLUMNS]);
   for (const date of dates) {
     const rows = await withFigures(days, asOf)
+      .select(['name', 'code', 'timeZone'])
       .where('date', '=', date)
       .orderBy('sortName')
       .orderBy('workDays.key')
       .execute();
-    if (rows.length > 0) yield lines(rows.map((row) => cellsOf(row, asOf)));
+    if (rows.length > 0) yield lines(rows.map((row) => cellsOf(row, date, asOf)));
     await yieldToOthers();
   }
 }

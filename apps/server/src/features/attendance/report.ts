@@ -4,7 +4,7 @@ import type { CompanyDb } from '../../db/company-db';
 import { readPage, type Order } from '../../db/paging';
 import { reportScope } from './scope';
 import { readTotals } from './totals';
-import { toWorkDay, withFigures } from './work-days';
+import { toWorkDay, withDetails } from './work-days';
 
 const BY_DATE_AND_NAME: Order = {
   by: { 'workDays.date': 'text', 'employees.sortName': 'text', 'workDays.key': 'number' },
@@ -18,7 +18,7 @@ export async function readReport(
   const scope = await reportScope(db, query, now);
   const { days, asOf } = scope;
   const { id: companyId } = await db.company();
-  const { rows, nextCursor } = await readPage(withFigures(days, asOf), BY_DATE_AND_NAME, query);
+  const { rows, nextCursor } = await readPage(withDetails(days, asOf), BY_DATE_AND_NAME, query);
   return {
     items: rows.map((row) => toWorkDay(row, companyId, asOf)),
     nextCursor,

@@ -19,26 +19,32 @@ const distanceAsOf = (asOf: number) => sql<number>`
     where pings."workDayKey" = "workDays".key and t + "delayMs" <= ${asOf} order by t desc limit 1
   ), "distanceM") end`;
 
-/** Without `asOf`, the newest distance. */
+/** What `figuresOfRow` needs. Without `asOf`, the newest distance. */
 export const withFigures = (days: WorkDayQuery, asOf?: number) =>
   days.select([
-    'workDays.key',
-    'date',
-    'timeZone',
     'record',
     'changedAt',
     'cappedM',
     'cappedAt',
+    (asOf === undefined ? sql.ref<number>('distanceM') : distanceAsOf(asOf)).as('distanceM'),
+  ]);
+
+/** What `toWorkDay` needs. */
+export const withDetails = (days: WorkDayQuery, asOf?: number) =>
+  withFigures(days, asOf).select([
+    'workDays.key',
+    'date',
+    'timeZone',
     'employees.id as employeeId',
     'name',
     'sortName',
     'code',
-    (asOf === undefined ? sql.ref<number>('distanceM') : distanceAsOf(asOf)).as('distanceM'),
   ]);
 
-export type WorkDayRow = InferResult<ReturnType<typeof withFigures>>[number];
+export type FiguresRow = InferResult<ReturnType<typeof withFigures>>[number];
+export type WorkDayRow = InferResult<ReturnType<typeof withDetails>>[number];
 
-export function figuresOfRow(row: WorkDayRow, asOf: number) {
+export function figuresOfRow(row: FiguresRow, asOf: number) {
   const record = JSON.parse(row.record) as DayRecord;
   const corrected = record.correctedStart !== undefined || record.correctedEnd !== undefined;
   return {
@@ -74,6 +80,6 @@ export function toWorkDay(row: WorkDayRow, companyId: string, asOf: number): Wor
 }
 
 export async function readWorkDay(db: CompanyDb, key: number, now: number): Promise<WorkDay> {
-  const row = await withFigures(selectWorkDays(db)).where('workDays.key', '=', key).executeTakeFirstOrThrow();
+  const row = await withDetails(selectWorkDays(db)).where('workDays.key', '=', key).executeTakeFirstOrThrow();
   return toWorkDay(row, (await db.company()).id, Math.max(now, row.changedAt));
 }
