@@ -94,7 +94,8 @@ test('with no map, an address with no result asks for typed coordinates', async 
 });
 
 test('an edit sends only what changed, even beside a number that the form would refuse', async () => {
-  await editShop({ phone: '+9991234567', lat: 10, lng: 0.000000123 });
+  await editShop({ phone: '+9991234567', lat: 10, lng: -1.549212345678901 });
+  expect(await screen.findByDisplayValue('10.0, -1.549212')).toBeVisible();
   await choose('Tag: Lead', 'Lost');
   await press('Save');
   expect(await savedBody()).toEqual({ tag: 'lost' });

@@ -10,19 +10,21 @@ import { t } from '@/i18n';
 const fields = customerFieldsSchema.shape;
 const nullIfBlank = z.string().transform((text) => (text.trim() === '' ? null : text));
 
-// Every digit is kept, so that a pin that was left alone reads back the same and is not sent.
-const formatDegrees = (degrees: number) => (Number.isInteger(degrees) ? degrees.toFixed(1) : String(degrees));
+/** Six decimals place a pin within about 10 cm. */
+const formatDegrees = (degrees: number) => degrees.toFixed(6).replace(/0{1,5}$/, '');
 export const formatPin = ({ lat, lng }: LatLng) => `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
 
 export const pinOf = ({ lat, lng }: Pick<Customer, 'lat' | 'lng'>): LatLng | null =>
   lat === null || lng === null ? null : { lat, lng };
 
-const typedPinSchema = z.string().transform((typed, context) => {
-  const pin = readCoordinates(typed);
-  if (pin) return pin;
-  context.addIssue({ code: 'custom', message: t('customers.pin.unreadable') });
-  return z.NEVER;
-});
+/** A pin that was left alone keeps the digits that aren't shown, and so is not sent as a change. */
+const typedPinSchema = (stored?: LatLng | null) =>
+  z.string().transform((typed, context) => {
+    const pin = stored && typed === formatPin(stored) ? stored : readCoordinates(typed);
+    if (pin) return pin;
+    context.addIssue({ code: 'custom', message: t('customers.pin.unreadable') });
+    return z.NEVER;
+  });
 
 export const customerFormSchema = (customer?: Customer) =>
   customerFieldsSchema
@@ -30,7 +32,7 @@ export const customerFormSchema = (customer?: Customer) =>
     .extend({
       phone: nullIfBlank.pipe(typedPhoneSchema(customer?.phone).nullable()),
       address: nullIfBlank.pipe(fields.address),
-      pin: nullIfBlank.pipe(typedPinSchema.nullable()),
+      pin: nullIfBlank.pipe(typedPinSchema(customer && pinOf(customer)).nullable()),
     })
     .transform(({ pin, ...rest }) => ({ ...rest, lat: pin?.lat ?? null, lng: pin?.lng ?? null }));
 
