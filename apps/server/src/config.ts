@@ -62,6 +62,8 @@ const settingsSchema = z
     GEOCODER_URL: address(/^https?$/, 'https://geocoder.example.com'),
     /** Tiles for the browser's map. */
     MAP_TILES_URL: address(/^https?$/, 'https://tiles.example.com/{z}/{x}/{y}.png'),
+    /** The credit that the tiles' licence asks for, shown on the map as plain text. */
+    MAP_TILES_CREDIT: z.string().trim().optional(),
     /** How old a device's data may be, in days. */
     LATE_DATA_DAYS: number(1, 10_000).default(14),
     /** Multiplies every limit on attempts. */

@@ -34,5 +34,6 @@ export const serverInfoSchema = z.object({
   version: z.string(),
   mailEnabled: z.boolean(),
   mapTilesUrl: z.string().nullable(),
+  mapTilesCredit: z.string().nullable(),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;

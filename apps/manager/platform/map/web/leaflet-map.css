@@ -16,6 +16,21 @@
 .map-dark .map-tiles {
   filter: invert(1) hue-rotate(180deg) contrast(0.8) saturate(0.6);
 }
+.map-credit {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  max-width: calc(100% - 130px);
+  padding: 0 6px;
+  border-top-left-radius: 6px;
+  background: var(--card);
+  color: var(--meta);
+  font: 10px/14px var(--font);
+  pointer-events: none;
+}
+.map:has(.map-credit) .leaflet-control-zoom {
+  margin-bottom: 34px;
+}
 
 .map-route {
   stroke: var(--route);

@@ -12,7 +12,8 @@ import { createScene, type Scene } from './scene';
 export function LeafletMap(props: EngineProps) {
   const { label, frame, lines, markers, onTouch } = props;
   const { colors, fonts, scheme, cardShadow } = useTheme();
-  const tilesUrl = useServerInfo().data?.mapTilesUrl ?? null;
+  const server = useServerInfo().data;
+  const tilesUrl = server?.mapTilesUrl ?? null;
   const container = useRef<HTMLDivElement>(null);
   const scene = useRef<Scene>(null);
   const meridian = centreOf(frame).lng;
@@ -59,6 +60,9 @@ export function LeafletMap(props: EngineProps) {
       onKeyDownCapture={(event) => event.key !== 'Tab' && onTouch()}
     >
       <div ref={container} role="group" aria-label={label} />
+      {tilesUrl && server?.mapTilesCredit ? (
+        <small className="map-credit">{server.mapTilesCredit}</small>
+      ) : null}
     </div>
   );
 }

@@ -22,6 +22,7 @@ export const serviceRoutes: Routes = (app) => {
       version: VERSION,
       mailEnabled: Boolean(app.config.SMTP_URL),
       mapTilesUrl: app.config.MAP_TILES_URL ?? null,
+      mapTilesCredit: app.config.MAP_TILES_CREDIT ?? null,
     }),
   );
 
