@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { toggleState } from './toggle-state';
@@ -49,7 +49,9 @@ export function FilterChip({ label, selected, onPress, count, icon, dropdown }: 
 /** Scrolls sideways to the screen's edges, out of its parent's gutter; or wraps, inside a card or a form. */
 export function ChipRow({ children, wrap = false }: { children: ReactNode; wrap?: boolean }) {
   const styles = useStyles();
-  if (wrap) return <View style={styles.wrapped}>{children}</View>;
+  // A wide window has the room, and often a mouse, which cannot drag a row sideways.
+  const isWide = useWindowDimensions().width > useTheme().size.column;
+  if (wrap || isWide) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal

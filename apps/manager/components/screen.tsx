@@ -2,6 +2,7 @@ import { useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
+import { usePageTitle } from '@/platform/page';
 import { makeStyles, space } from '@/theme';
 import { RefreshContext, usePullProps, useRefresh } from './refresh';
 import { ScreenBannerContext } from './screen-banner';
@@ -35,6 +36,7 @@ export function Screen(props: ScreenProps) {
   const banner = useContext(ScreenBannerContext);
   const refresh = useRefresh(props.onRefresh);
   const pull = usePullProps(refresh);
+  usePageTitle(props.title);
 
   const refreshActions: HeaderAction[] =
     refresh && Platform.OS === 'web'
