@@ -9,7 +9,8 @@ import COUNTRY_OF_ZONE from './time-zones.json';
 
 function toOption(zone: string, country?: string): Option {
   const city = zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return country ? { value: zone, label: `${city}, ${country}`, detail: zone } : { value: zone, label: zone };
+  if (!country) return { value: zone, label: zone };
+  return { value: zone, label: city === country ? city : `${city}, ${country}`, detail: zone };
 }
 
 const OPTIONS = [

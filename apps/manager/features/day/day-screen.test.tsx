@@ -93,6 +93,14 @@ test('says "No tracking recorded" and "Day not started", and has no next day aft
   expect(screen.getByText(/^Yesterday/)).toBeVisible();
 });
 
+test('the day of someone with no phone paired leads to pairing it', async () => {
+  const company = await newCompany();
+  const { id } = await company.addEmployee({ name: 'Asha Rao', code: 'AR1', phone: '+447400123456' });
+  await openApp(`/day/${id}`, company);
+  await press('Pair their phone');
+  expect(await screen.findByRole('button', { name: 'Get pairing code' })).toBeVisible();
+});
+
 test("a date that cannot be loaded never shows another date's figures", async () => {
   const { company, path } = await walkedDay();
   await openApp(path, company);
@@ -116,7 +124,7 @@ test('a day that nobody ended says where its hours stop, in the zone that it nam
   await openApp(`/day/${phone.employee.id}?date=${date}`, company);
 
   expect(await screen.findByText(/Its hours stop at 17:40/)).toBeVisible();
-  for (const text of ['7:40', 'Times in Pacific/Chatham', 'Late start', 'Mock location reported']) {
+  for (const text of ['7:40', 'Chatham time', 'Late start', 'Mock location reported']) {
     expect(screen.getByText(text)).toBeVisible();
   }
   expect((await timeline()).getByText('10:00–17:00 · 7 h')).toBeVisible();

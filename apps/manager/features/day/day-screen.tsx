@@ -28,7 +28,7 @@ export function DayScreen() {
           day.workDay ? (
             <WorkedDay key={day.workDay.id} day={day} workDay={day.workDay} page={page} />
           ) : (
-            <DayNotStarted isToday={date === today} />
+            <DayNotStarted employeeId={day.employee.id} isToday={date === today} />
           )
         }
       </QueryView>

@@ -35,5 +35,6 @@ export function zoneNote(
   const start = new Date(workDay.startAt);
   if (zoneOffset(start.getTime(), workDay.timeZone) + start.getTimezoneOffset() * MINUTE === 0)
     return undefined;
-  return t('day.zone', { zone: workDay.timeZone.replaceAll('_', ' ') });
+  // Etc/GMT+1 is an hour behind GMT, so such a name stays whole.
+  return t('day.zone', { city: workDay.timeZone.replace(/^(?!Etc).*\//, '').replaceAll('_', ' ') });
 }

@@ -42,9 +42,7 @@ export function useUpdatedLine(answeredAt: string | undefined): string {
   const { name, timeZone } = useCompany();
   if (!answeredAt) return name;
   const time = describeMoment(Date.parse(answeredAt), timeZone);
-  if (!zoneNote({ startAt: answeredAt, timeZone })) return t('team.updated', { company: name, time });
   // Read against another zone's clock, a fresh answer would look hours old.
-  // Etc/GMT+1 is an hour behind GMT, so such a name stays whole.
-  const city = timeZone.replace(/^(?!Etc).*\//, '').replaceAll('_', ' ');
-  return t('team.updatedInZone', { time, city });
+  const zone = zoneNote({ startAt: answeredAt, timeZone });
+  return zone ? t('team.updatedInZone', { time, zone }) : t('team.updated', { company: name, time });
 }

@@ -1,6 +1,6 @@
 export const day = {
   title: 'Employee day',
-  zone: 'Times in {{zone}}',
+  zone: '{{city}} time',
   otherDay: '{{time}} ({{days}})',
   otherDayKey: '(+1) marks a time on the next day.',
   status: {
@@ -29,6 +29,7 @@ export const day = {
   notStarted: {
     title: 'Day not started',
     today: 'The route and the timeline appear here once the day is started on the employee’s phone.',
+    unpaired: 'Their phone isn’t paired yet, so it can’t record a day.',
     past: 'No work was recorded on this date.',
   },
   noTracking: {

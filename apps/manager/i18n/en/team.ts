@@ -1,6 +1,6 @@
 export const team = {
   updated: 'Updated {{time}} · {{company}}',
-  updatedInZone: 'Updated {{time}}, {{city}} time',
+  updatedInZone: 'Updated {{time}}, {{zone}}',
   search: 'Search by name or code',
   filters: {
     offline: 'Offline',
