@@ -51,6 +51,8 @@ export function List<Item>({ paging, empty, joined = false, ...rest }: ListProps
         if (paging?.hasNextPage && !paging.isFetchingNextPage) void paging.fetchNextPage();
       }}
       contentContainerStyle={{
+        // An empty state sits in the middle, as it does on a screen with no list.
+        flexGrow: rest.data?.length ? 0 : 1,
         paddingHorizontal: space.gutter,
         paddingTop: space.sm,
         paddingBottom: space.gutter + bottomInset,

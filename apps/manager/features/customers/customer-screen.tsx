@@ -37,7 +37,8 @@ export function CustomerScreen() {
   return (
     <Screen
       variant="form"
-      title={t('customers.detail.title')}
+      // Opened at a note, the card with the name is scrolled out of sight.
+      title={noteId && query.data ? query.data.name : t('customers.detail.title')}
       subline={zone}
       actions={query.data ? [edit] : []}
       onRefresh={() => refreshAreas('customers', 'visits', 'notes')}

@@ -50,7 +50,7 @@ export function PinSheet({ value, onChange, onClose }: PinSheetProps) {
         />
       )}
       <Text variant="label" color="textMeta" align="center" tabular>
-        {place ? formatPin(place) : t('customers.locationUnknown')}
+        {place ? formatPin(place) : t('map.dragToPlace')}
       </Text>
     </Sheet>
   );

@@ -5,4 +5,5 @@ export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   pinPicker: 'Map. Drag it to put the place under the pin.',
+  dragToPlace: 'Drag the map to place the pin',
 } as const;
