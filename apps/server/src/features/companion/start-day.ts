@@ -7,7 +7,6 @@ import {
   startProgress,
   withStart,
   type DatedRecord,
-  type DayRecord,
 } from '@field-team-tracker/core/attendance';
 import { LIMITS, type Company, type WorkDay } from '@field-team-tracker/core/contract';
 import type { CompanyDb } from '../../db/company-db';
@@ -26,111 +25,77 @@ import {
 } from '../day/stored-days';
 import type { DeviceCaller } from './devices';
 
+interface Start {
+  at: number;
+  now: number;
+  company: Company;
+  employee: { key: number; id: string };
+  /** The employee's days on either side of this time. */
+  previous?: StoredDay;
+  next?: StoredDay;
+}
+
 /** The start's own time is kept as the time of the employee's consent. */
-export const startDay = (
-  { db: scope, employeeKey }: DeviceCaller,
-  at: number,
-  now: number,
-): Promise<WorkDay> =>
-  scope.transaction(async (db) => {
-    await db.lock('employees', employeeKey);
+export const startDay = (device: DeviceCaller, at: number, now: number): Promise<WorkDay> =>
+  device.db.transaction(async (db) => {
+    await db.lock('employees', device.employeeKey);
     const employee = await db
       .select('employees')
-      .select('id')
-      .where('key', '=', employeeKey)
+      .select(['key', 'id'])
+      .where('key', '=', device.employeeKey)
       .where('active', '=', 1)
       .executeTakeFirstOrThrow(notPaired);
-    const [previous] = await loadDaysBefore(db, employeeKey, at);
+    const [previous] = await loadDaysBefore(db, employee.key, at);
     if (previous && hasStart(previous.record, at)) return readWorkDay(db, previous.key, now);
 
-    const company = await db.company();
-    const next = await loadDayAfter(db, employeeKey, at);
-    const home = dayForStart(at, company.timeZone, { previous, next });
-    const cutShortAt = next && next !== home ? firstOf(next.record.stretches).from : undefined;
-    const day =
-      'record' in home
-        ? await continueDay(
-            db,
-            home as StoredDay,
-            continued(home, company, at, home === next, cutShortAt),
-            now,
-          )
-        : await insertDay(
-            db,
-            { ...home, record: opened(home, company, at, cutShortAt) },
-            employeeKey,
-            employee.id,
-            now,
-          );
-    if (previous && previous !== home) {
-      await handOver(db, previous, day, at, now);
+    const next = await loadDayAfter(db, employee.key, at);
+    const start: Start = { at, now, company: await db.company(), employee, previous, next };
+    const home = dayForStart(at, start.company.timeZone, start);
+    const day = 'record' in home ? await continueDay(db, home, start) : await insertDay(db, home, start);
+    if (previous && previous !== day) {
+      await handOver(db, previous, day, start);
       await keepApart(db, previous, day, now);
     }
-    if (next && next !== home) await keepApart(db, day, next, now);
+    if (next && next !== day) await keepApart(db, day, next, now);
     return readWorkDay(db, day.key, now);
   });
 
-function opened(
-  { timeZone }: { timeZone: string },
-  company: Company,
-  at: number,
-  cutShortAt?: number,
-): DayRecord {
-  return { stretches: [{ from: at, to: null }], ...hoursFor({ ...company, timeZone }, at), cutShortAt };
-}
+const startOf = (day: StoredDay | undefined) => day && firstOf(day.record.stretches).from;
 
-function continued(
-  day: DatedRecord,
-  company: Company,
-  at: number,
-  isFirst: boolean,
-  cutShortAt?: number,
-): DayRecord {
+async function continueDay(db: CompanyDb, day: StoredDay, { at, now, company, next }: Start) {
   if (day.record.stretches.length >= LIMITS.startsPerDay) {
     throw refused('limit', `A day can be started at most ${LIMITS.startsPerDay} times.`);
   }
   const record = withStart(day.record, at);
-  if (isFirst) return { ...record, ...hoursFor({ ...company, timeZone: day.timeZone }, at) };
+  if (day === next) Object.assign(record, hoursFor({ ...company, timeZone: day.timeZone }, at));
   // Someone who was deactivated and has come back is working again.
-  return lastOf(record.stretches).from === at ? { ...record, cutShortAt } : record;
-}
-
-async function continueDay(
-  db: CompanyDb,
-  day: StoredDay,
-  record: DayRecord,
-  now: number,
-): Promise<StoredDay> {
+  else if (lastOf(record.stretches).from === at) record.cutShortAt = startOf(next);
   await reworkDay(db, day, record, now);
   return day;
 }
 
-async function insertDay(
-  db: CompanyDb,
-  day: DatedRecord,
-  employeeKey: number,
-  employeeId: string,
-  now: number,
-) {
-  const latest = day.record.cutShortAt === undefined;
-  if (latest) {
+async function insertDay(db: CompanyDb, { date, timeZone }: Omit<DatedRecord, 'record'>, start: Start) {
+  const { at, now, company, employee, next } = start;
+  if (!next) {
     await db
       .update('workDays')
       .set({ latest: 0 })
-      .where('employeeKey', '=', employeeKey)
+      .where('employeeKey', '=', employee.key)
       .where(IS_LATEST)
       .execute();
   }
+  const hours = hoursFor({ ...company, timeZone }, at);
+  const record = { stretches: [{ from: at, to: null }], ...hours, cutShortAt: startOf(next) };
   const progress = startProgress();
   const { key } = await db
     .insert('workDays', {
-      id: `${employeeId}_${day.date}`,
-      employeeKey,
-      date: day.date,
-      timeZone: day.timeZone,
-      latest: toFlag(latest),
+      id: `${employee.id}_${date}`,
+      employeeKey: employee.key,
+      date,
+      timeZone,
+      latest: toFlag(!next),
       createdAt: now,
-      ...recordColumns({ ...day, progress }, now),
+      ...recordColumns({ record, progress }, now),
     })
     .returning('key')
     .executeTakeFirstOrThrow();
@@ -139,13 +104,7 @@ async function insertDay(
 }
 
 /** An unended day stops at the next one's start. What it has taken in since then is the new day's. */
-async function handOver(
-  db: CompanyDb,
-  previous: StoredDay,
-  day: StoredDay,
-  at: number,
-  now: number,
-): Promise<void> {
+async function handOver(db: CompanyDb, previous: StoredDay, day: StoredDay, { at, now }: Start) {
   if (lastOf(previous.record.stretches).to !== null) return;
   await db
     .update('pings')
