@@ -31,7 +31,9 @@ export function CorrectionScreen() {
   if (workDay) return <CorrectionForm workDay={workDay} today={today} />;
   return (
     <Screen title={t('day.correct.title')}>
-      <QueryView query={query}>{() => <DayNotStarted isToday={date === today} />}</QueryView>
+      <QueryView query={query}>
+        {(day) => <DayNotStarted employeeId={day.employee.id} isToday={date === today} />}
+      </QueryView>
     </Screen>
   );
 }

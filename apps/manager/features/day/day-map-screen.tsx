@@ -22,7 +22,7 @@ export function DayMapScreen() {
     <Screen variant="plain" title={employee?.name ?? t('day.route.title')} subline={subline}>
       <QueryView query={query} padded>
         {(day) => {
-          if (!day.workDay) return <DayNotStarted isToday={date === today} />;
+          if (!day.workDay) return <DayNotStarted employeeId={day.employee.id} isToday={date === today} />;
           if (day.route.length === 0)
             return <EmptyState icon="navigate-circle-outline" title={t('day.noTracking.title')} />;
           return <WholeRoute day={day} workDay={day.workDay} />;
