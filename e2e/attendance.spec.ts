@@ -34,7 +34,7 @@ const spokenRows = (page: Page) =>
     .evaluateAll((rows) =>
       rows
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.ariaLabel),
+        .map((row) => [...row.querySelectorAll('[aria-label]')].map((cell) => cell.ariaLabel).join(' ')),
     );
 
 test('a three-person week exports a row per person and worked day, with the hours on screen', async ({
@@ -62,9 +62,7 @@ test('a three-person week exports a row per person and worked day, with the hour
   expect(rows[0]).toBe(`Asha Rao,E001,${addDays(company.today, -6)},09:00,17:06,8:06,1.00`);
   const asSpoken = (row: string) => {
     const [name, , , start, end, hours, km] = row.split(',');
-    return expect.stringMatching(
-      `^${name}, .*, Start ${start}, End ${end || 'open'}, Hours ${hours}, km ${km}`,
-    );
+    return expect.stringMatching(`^${name}, .* Start ${start} End ${end || 'open'} Hours ${hours} km ${km}`);
   };
   expect(await spokenRows(page)).toEqual(rows.map(asSpoken));
 });
@@ -92,11 +90,11 @@ test('marks days, totals each person, keeps deactivated people, and fits a narro
   await openApp('/reports');
   await showLastDays(page, company, 3);
 
-  await expect(button(page, /^Asha Rao.*Hours 7:00.*Late start, Break 1 h$/)).toBeInViewport({ ratio: 1 });
-  await expect(button(page, /^Ben Okafor.*End 16:30, Hours 7:30.*Corrected$/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, /^Asha Rao.*Hours 7:00.*Late start Break 1 h$/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, /^Ben Okafor.*End 16:30 Hours 7:30.*Corrected$/)).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('attendance-totals')).toContainText('14:30');
   await button(page, 'People, 2').click();
-  await button(page, /^Asha Rao, Days 1, Hours 7:00/).click();
+  await button(page, /^Asha Rao Days 1 Hours 7:00/).click();
   await expect(button(page, 'Days, 1')).toBeVisible();
 
   await page.getByRole('button', { name: 'Asha Rao', exact: true }).click();

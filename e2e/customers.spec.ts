@@ -17,7 +17,7 @@ test('a flagged note that is answered and marked reviewed leaves Reviews', async
   }
   await openApp('/');
   await page.getByRole('tab', { name: 'Customers, 1' }).click();
-  await button(page, 'Reviews, 1').click();
+  await button(page, 'Reviews 1 flagged note waiting').click();
   await button(page, /Wants a discount/).click();
 
   const note = page.getByTestId('note').filter({ hasText: 'Wants a discount' });

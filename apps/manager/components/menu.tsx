@@ -1,6 +1,5 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTranslation } from '@/i18n';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Card } from './card';
 import { CountBadge } from './count-badge';
@@ -36,6 +35,7 @@ interface MenuRowProps {
   description?: string;
   /** The current setting, at the right. */
   value?: string;
+  /** For the eye alone, so `description` must say the number too. */
   badge?: number;
   /** `danger` marks an action, such as Sign out, and drops the chevron. */
   tone?: Tone;
@@ -50,16 +50,11 @@ export function MenuRow({
   badge = 0,
   tone = 'brand',
 }: MenuRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
   const isDanger = tone === 'danger';
   return (
-    <Touchable
-      aria-label={badge > 0 ? t('common.withCount', { label, total: badge }) : undefined}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable onPress={() => onPress()} style={styles.row}>
       <View style={[styles.well, { backgroundColor: tones[tone].tint }]}>
         <Icon name={icon} tone={tone} />
       </View>

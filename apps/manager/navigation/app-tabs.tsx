@@ -1,11 +1,12 @@
 import { selectionAsync } from 'expo-haptics';
 import { Tabs } from 'expo-router';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { badgeText } from '@/components/count-badge';
+import { badgeText, CountBadge } from '@/components/count-badge';
 import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
 import { useTranslation } from '@/i18n';
-import { makeStyles, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 const TABS = [
   { key: 'team', route: '(team)', icon: 'people' },
@@ -26,8 +27,7 @@ function tapFeedback() {
 
 export function AppTabs({ badges = {} }: { badges?: TabBadges }) {
   const { t } = useTranslation();
-  const { colors, size } = useTheme();
-  const styles = useStyles();
+  const { size } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sideMargin = Math.max(insets.left, insets.right, (width - size.column) / 2);
@@ -36,26 +36,38 @@ export function AppTabs({ badges = {} }: { badges?: TabBadges }) {
       screenListeners={{ tabPress: tapFeedback }}
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textMeta,
         tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: [styles.label, width < 360 && styles.narrowLabel],
-        tabBarBadgeStyle: styles.badge,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingHorizontal: sideMargin },
       }}
     >
       {TABS.map(({ key, route, icon }) => {
         const label = t(`common.tabs.${key}`);
-        const total = badges[key];
+        const total = badges[key] ?? 0;
         return (
           <Tabs.Screen
             key={key}
             name={route}
             options={{
               title: label,
-              tabBarBadge: total ? badgeText(total) : undefined,
-              tabBarAccessibilityLabel: total ? t('common.withCount', { label, total }) : label,
+              // The bar's own badge comes before the label, and voice control would not match the name.
+              tabBarLabel: ({ focused }) => (
+                <>
+                  <Text
+                    variant="meta"
+                    weight="semibold"
+                    color={focused ? 'primary' : 'textMeta'}
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    style={width < 360 && styles.narrowLabel}
+                  >
+                    {label}
+                  </Text>
+                  <CountBadge count={total} style={styles.badge} />
+                </>
+              ),
+              tabBarAccessibilityLabel: total
+                ? t('common.withCount', { label, total: badgeText(total) })
+                : label,
               tabBarIcon: ({ focused }) => (
                 <Icon
                   name={focused ? icon : `${icon}-outline`}
@@ -71,17 +83,8 @@ export function AppTabs({ badges = {} }: { badges?: TabBadges }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, fonts }) => ({
-  label: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 12, lineHeight: 17 },
+const styles = StyleSheet.create({
   narrowLabel: { fontSize: 10 },
-  badge: {
-    fontFamily: fonts.bold,
-    fontWeight: 'normal',
-    fontSize: 11,
-    // Anchored at its start, so that a long count grows away from the icon.
-    start: 19,
-    end: 'auto',
-    color: colors.onDanger,
-    backgroundColor: colors.danger,
-  },
-}));
+  // Anchored at its start, so that a long count grows away from the icon.
+  badge: { position: 'absolute', top: 2, start: '50%', marginStart: 4 },
+});

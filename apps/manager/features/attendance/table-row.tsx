@@ -15,16 +15,19 @@ interface CellsProps {
   label: string;
   cells: Cell[];
   heading?: boolean;
+  /** Says to a screen reader what the heading above says to the eye. */
+  spokenName?: string;
 }
 
 /** On a narrow screen the label takes a line of its own, and the figures share the next. */
-function Cells({ label, cells, heading = false }: CellsProps) {
+function Cells({ label, cells, heading = false, spokenName }: CellsProps) {
   const styles = useStyles();
   const narrow = useIsNarrow();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={!narrow && styles.inline}>
       <Text
+        aria-label={spokenName}
         variant="label"
         weight={heading ? 'bold' : 'medium'}
         color={heading ? 'brand' : 'text'}
@@ -37,6 +40,7 @@ function Cells({ label, cells, heading = false }: CellsProps) {
         {cells.map(({ column, width, text }, index) => (
           <Text
             key={column}
+            aria-label={heading ? undefined : `${t(`attendance.columns.${column}`)} ${text}`}
             tabular
             variant={heading ? 'meta' : 'body'}
             weight={heading || column === 'hours' ? 'semibold' : 'regular'}
@@ -62,8 +66,6 @@ export function TableHeading({ label, cells, first }: CellsProps & { first: bool
 }
 
 interface TableRowProps extends CellsProps {
-  /** Says to a screen reader what the heading above says to the eye. */
-  spokenName: string;
   marks?: Mark[];
   last: boolean;
   onPress: () => void;
@@ -71,19 +73,13 @@ interface TableRowProps extends CellsProps {
 
 export function TableRow({ label, cells, spokenName, marks = [], last, onPress }: TableRowProps) {
   const styles = useStyles();
-  const spoken = [
-    spokenName,
-    ...cells.map(({ column, text }) => `${t(`attendance.columns.${column}`)} ${text}`),
-    ...marks.map((mark) => mark.label),
-  ];
   return (
     <Touchable
       testID="attendance-row"
-      aria-label={spoken.join(', ')}
       onPress={onPress}
       style={[styles.row, styles.body, last && styles.last]}
     >
-      <Cells label={label} cells={cells} />
+      <Cells label={label} cells={cells} spokenName={spokenName} />
       {marks.length > 0 && (
         <Row wrap gap={4}>
           {marks.map((mark) => (

@@ -39,7 +39,7 @@ test('a note seen in Reviews is answered offline', async () => {
   const { company, stored } = await flagNote();
   await openApp('/customers', company);
   await screen.findByText('Corner Shop');
-  await press('Reviews, 1');
+  await press(/1 flagged note waiting/);
   await network.goOffline();
   await press(/Wants a discount/);
   await fill({ Reply: 'Offer 5%' });

@@ -17,6 +17,8 @@ interface PersonCardProps {
   narrow: boolean;
 }
 
+const AVATAR = 44;
+
 export const PersonCard = memo(function PersonCard({ person, summary, stale, narrow }: PersonCardProps) {
   const styles = useStyles();
   const { name, status } = person;
@@ -27,9 +29,8 @@ export const PersonCard = memo(function PersonCard({ person, summary, stale, nar
       <Card
         accessibilityLabel={label}
         onPress={() => router.push(routes.employeeDay(person.employeeId, person.date))}
-        contentStyle={styles.content}
+        contentStyle={[styles.content, !narrow && styles.besideInitials]}
       >
-        {!narrow && <Avatar name={name} tone={stale ? 'neutral' : STATUS_TONES[status]} />}
         <View style={styles.words}>
           <View style={styles.heading}>
             <Text variant="title" numberOfLines={2} style={styles.name}>
@@ -52,6 +53,11 @@ export const PersonCard = memo(function PersonCard({ person, summary, stale, nar
           </View>
         </View>
       </Card>
+      {!narrow && (
+        <View style={styles.initials}>
+          <Avatar name={name} size={AVATAR} tone={stale ? 'neutral' : STATUS_TONES[status]} />
+        </View>
+      )}
       <View style={styles.call}>
         <CallButton name={name} phone={person.phone} />
       </View>
@@ -60,7 +66,17 @@ export const PersonCard = memo(function PersonCard({ person, summary, stale, nar
 });
 
 const useStyles = makeStyles(({ size, space }) => ({
-  content: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 10, paddingLeft: space.md },
+  content: { flexDirection: 'row', alignItems: 'center', padding: 10, paddingLeft: space.md },
+  besideInitials: { paddingLeft: AVATAR + 2 * space.md },
+  // Outside the button, whose visible words must be the ones that voice control knows it by.
+  initials: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: space.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   words: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flex: 1 },
