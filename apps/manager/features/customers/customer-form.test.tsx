@@ -34,7 +34,7 @@ test('a new customer is saved with an E.164 phone, and then listed', async () =>
   const asha = await company.addEmployee({ name: 'Asha Rao' });
   await openApp('/customer/new', company);
   await fill({ Name: ' Corner Shop ', Phone: '020 7946 0018', Coordinates: '53.7997, -1.5492' });
-  expect(screen.getByText('Saved as +44 20 7946 0018')).toBeVisible();
+  expect(screen.getByText('Will be saved as +44 20 7946 0018')).toBeVisible();
   await choose('Tag: Lead', 'Active');
   await choose('Assignee: Unassigned', /Asha Rao/);
   await press('Save');

@@ -19,8 +19,8 @@ export const employees = {
   phone: {
     label: 'Phone',
     hint: 'For a number abroad, start with + and the country code.',
-    savedAs: 'Saved as {{phone}}',
-    savedWithoutExtension: 'Saved as {{phone}}, without the extension',
+    savedAs: 'Will be saved as {{phone}}',
+    savedWithoutExtension: 'Will be saved as {{phone}}, without the extension',
   },
   pairing: {
     title: 'Pair their phone',
