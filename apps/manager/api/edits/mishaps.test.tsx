@@ -4,7 +4,6 @@ import { http, refreshAreas, retryEdit, saveEdit } from '@/api';
 import { act, network, screen, waitFor } from '@/test';
 import { add, answerWith, change, namesOnServer, openRoll, save, untilSent } from '@/test/roll';
 import { queueState } from './queue-state';
-import { sendWaitingEdits } from './sender';
 
 const refused = () => queueState.get().all.filter(({ refusal }) => refusal);
 
@@ -60,8 +59,7 @@ test('trying a refused new record again brings its later changes along', async (
   const ben = await save(add('Ben', 'A1'));
   await save(change({ ...ben, name: 'Ben' }, { name: 'Benedict' }));
   await network.goOnline();
-  await act(sendWaitingEdits);
-  expect(refused()).toHaveLength(2);
+  await waitFor(() => expect(refused()).toHaveLength(2));
 
   await save(change(asha, { code: 'A2' }));
   await act(() => retryEdit(refused()[0]));
