@@ -91,13 +91,14 @@ export function usePagedRead<Answer extends Page<unknown>>(
 }
 
 /** Every employee, the deactivated ones too. */
-export function useEmployees(): ReadResult<Employee[]> {
+export function useEmployees(): ReadResult<Employee[]> & { isPartial: boolean } {
   const list = usePagedRead(reads.employees());
   const { hasNextPage, fetchStatus, error, fetchNextPage, data } = list;
   useEffect(() => {
     if (hasNextPage && fetchStatus === 'idle' && !error) void fetchNextPage({ cancelRefetch: false });
   }, [hasNextPage, fetchStatus, error, fetchNextPage, data]);
-  return { ...list, data: data?.items };
+  const isPartial = hasNextPage && (fetchStatus === 'paused' || error !== null);
+  return { ...list, data: data?.items, isPartial };
 }
 
 export const useServerInfo = () => useRead(reads.serverInfo());

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useEmployees } from '@/api';
-import { ChipRow, EmptyState, FilterChip, List, QueryView, Screen, SearchBox } from '@/components';
+import { ChipRow, EmptyState, FilterChip, InfoStrip, List, QueryView, Screen, SearchBox } from '@/components';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { EmployeeRow } from './employee-row';
@@ -65,6 +65,7 @@ export function EmployeesScreen() {
                 />
               ))}
             </ChipRow>
+            {query.isPartial && <InfoStrip text={t('employees.partial')} />}
           </>
         )
       }

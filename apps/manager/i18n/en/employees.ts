@@ -4,6 +4,7 @@ export const employees = {
   add: 'Add employee',
   added: 'Employee added',
   search: 'Search name, code or phone',
+  partial: 'Only the first part of this list is on this device. The rest will load when you’re back online.',
   states: { paired: 'Paired', unpaired: 'Not paired', deactivated: 'Deactivated' },
   empty: {
     title: 'No employees yet',
