@@ -13,7 +13,7 @@ import {
   type UpdateResult,
 } from 'kysely';
 import { foreignRecord, notFound, signedOut } from '../http/errors';
-import { insertMany, isAnyOf, lockRows } from './dialect';
+import { insertMany, isAnyOf, jsonListOf, lockRows } from './dialect';
 import type { CompanyTable, Database, IdentifiedTable, Row, Tables } from './schema';
 import { inTransaction } from './transaction';
 
@@ -75,6 +75,10 @@ export class CompanyDb {
 
   isAnyOf(column: string, values: readonly (string | number)[]) {
     return isAnyOf(this.#db, column, values);
+  }
+
+  jsonListOf(column: string) {
+    return jsonListOf(this.#db, column);
   }
 
   /** The row with this id, if there is one. Another company's is refused. */

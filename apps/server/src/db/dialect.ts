@@ -23,6 +23,15 @@ export async function lockRows(db: Database, table: 'companies' | 'employees' | 
     .execute();
 }
 
+/**
+ * Gathers a column of whole numbers into a JSON list, as text. The lists of one query share the order of its rows,
+ * whatever that is.
+ */
+export const jsonListOf = (db: Database, column: string) =>
+  isPostgres(db)
+    ? sql<string>`coalesce(array_to_json(array_agg(${sql.ref(column)}))::text, '[]')`
+    : sql<string>`json_group_array(${sql.ref(column)})`;
+
 const ROWS_PER_STATEMENT = 1000;
 
 /**

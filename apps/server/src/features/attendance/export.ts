@@ -6,7 +6,7 @@ import { formatHours, localTime } from '@field-team-tracker/core/time';
 import Papa from 'papaparse';
 import type { CompanyDb } from '../../db/company-db';
 import { reportScope, type ReportScope } from './scope';
-import { figuresOfRow, withFigures, type FiguresRow, type WorkDayRow } from './work-days';
+import { figuresOfRow, withFigures, type FiguresRow } from './work-days';
 
 const COLUMNS = ['employee', 'code', 'date', 'start', 'end', 'hours', 'distance_km'];
 
@@ -14,31 +14,32 @@ const COLUMNS = ['employee', 'code', 'date', 'start', 'end', 'hours', 'distance_
 const asText = (text: string) => (/^[=+\-@\t\r]/.test(text) ? `'${text}` : text);
 
 /** Some spreadsheets also split at semicolons and tabs. */
-const lines = (rows: string[][]) =>
-  `${Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })}\r\n`;
+const textCells = (cells: string[]) =>
+  Papa.unparse([cells.map(asText)], { quotes: (cell: string) => /[;\t]/.test(cell) });
 
-function cellsOf(
-  row: FiguresRow & Pick<WorkDayRow, 'name' | 'code' | 'timeZone'>,
-  date: string,
-  asOf: number,
-): string[] {
+/** These hold only digits, colons and a point, so none needs quoting. */
+function figureCells(row: FiguresRow & { timeZone: string }, asOf: number): string {
   const { startAt, endAt, minutes, distanceM } = figuresOfRow(row, asOf).figures;
   const end = endAt === null ? '' : localTime(endAt, row.timeZone);
-  const start = localTime(startAt, row.timeZone);
-  return [asText(row.name), asText(row.code), date, start, end, formatHours(minutes), formatKm(distanceM, 2)];
+  return `${localTime(startAt, row.timeZone)},${end},${formatHours(minutes)},${formatKm(distanceM, 2)}`;
 }
 
 /** A date at a time, so that memory stays small and other requests get their turn. */
 async function* chunksOf({ days, asOf }: ReportScope, dates: string[]) {
-  yield Papa.BYTE_ORDER_MARK + lines([COLUMNS]);
+  yield `${Papa.BYTE_ORDER_MARK}${textCells(COLUMNS)}\r\n`;
+  const personCells: Record<number, string> = {};
   for (const date of dates) {
     const rows = await withFigures(days, asOf)
-      .select(['name', 'code', 'timeZone'])
+      .select(['employeeKey', 'name', 'code', 'timeZone'])
       .where('date', '=', date)
       .orderBy('sortName')
       .orderBy('workDays.key')
       .execute();
-    if (rows.length > 0) yield lines(rows.map((row) => cellsOf(row, date, asOf)));
+    const lines = rows.map((row) => {
+      const person = (personCells[row.employeeKey] ??= textCells([row.name, row.code]));
+      return `${person},${date},${figureCells(row, asOf)}\r\n`;
+    });
+    if (lines.length > 0) yield lines.join('');
     await yieldToOthers();
   }
 }
