@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
-import { Icon, type IconName } from './icon';
+import { Icon } from './icon';
 import { Text } from './text';
 import { toggleState } from './toggle-state';
 import { Touchable } from './touchable';
@@ -12,12 +12,11 @@ interface FilterChipProps {
   selected: boolean;
   onPress: () => void;
   count?: number;
-  icon?: IconName;
   /** Adds a chevron, for a chip that opens a sheet. */
   dropdown?: boolean;
 }
 
-export function FilterChip({ label, selected, onPress, count, icon, dropdown }: FilterChipProps) {
+export function FilterChip({ label, selected, onPress, count, dropdown }: FilterChipProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ink = selected ? 'card' : 'brand';
@@ -29,7 +28,6 @@ export function FilterChip({ label, selected, onPress, count, icon, dropdown }: 
       style={styles.target}
     >
       <View style={[styles.chip, count !== undefined && styles.counted, selected && styles.filled]}>
-        {icon && <Icon name={icon} size={16} color={ink} />}
         <Text weight="bold" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>

@@ -1,12 +1,6 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { DateField, TimeField, type DateFieldProps } from './date-field';
-import {
-  MultiSelectField,
-  SelectField,
-  type MultiSelectFieldProps,
-  type SelectFieldProps,
-} from './select-field';
-import { SwitchRow, type SwitchRowProps } from './switch-row';
+import { SelectField, type SelectFieldProps } from './select-field';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface Binding<Values extends FieldValues, Output> {
@@ -53,13 +47,6 @@ export function FormSelectField<Values extends FieldValues, Output>(
   return <SelectField<string> {...props} {...useBinding(props)} />;
 }
 
-export function FormMultiSelectField<Values extends FieldValues, Output>(
-  props: Bound<MultiSelectFieldProps<string>, Values, Output>,
-) {
-  const { value, ...binding } = useBinding(props);
-  return <MultiSelectField<string> {...props} {...binding} value={value ?? []} />;
-}
-
 export function FormDateField<Values extends FieldValues, Output>(
   props: Bound<DateFieldProps, Values, Output>,
 ) {
@@ -70,11 +57,4 @@ export function FormTimeField<Values extends FieldValues, Output>(
   props: Bound<DateFieldProps, Values, Output>,
 ) {
   return <TimeField {...props} {...useBinding(props)} />;
-}
-
-export function FormSwitchRow<Values extends FieldValues, Output>(
-  props: Bound<SwitchRowProps, Values, Output>,
-) {
-  const { value, onChange } = useBinding(props);
-  return <SwitchRow {...props} value={Boolean(value)} onChange={onChange} />;
 }

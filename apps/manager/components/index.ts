@@ -3,18 +3,10 @@ export { Button } from './button';
 export { Card } from './card';
 export { confirm, dialogGone } from './confirm';
 export { ConfirmDialog } from './confirm-dialog';
-export { CountBadge } from './count-badge';
-export { DateButton, DateField, TimeField } from './date-field';
-export { EmptyState, ErrorState } from './empty-state';
+export { DateButton, DateField } from './date-field';
+export { EmptyState } from './empty-state';
 export { ChipRow, FilterChip } from './filter-chip';
-export {
-  FormDateField,
-  FormMultiSelectField,
-  FormSelectField,
-  FormSwitchRow,
-  FormTextField,
-  FormTimeField,
-} from './form-fields';
+export { FormDateField, FormSelectField, FormTextField, FormTimeField } from './form-fields';
 export { Icon, type IconName } from './icon';
 export { CallButton, IconButton } from './icon-button';
 export { IdentityCard } from './identity-card';
@@ -29,7 +21,7 @@ export type { HeaderAction } from './screen-header';
 export { SearchBox } from './search-box';
 export { SectionTitle } from './section-title';
 export { Segmented } from './segmented';
-export { MultiSelectField, SelectField } from './select-field';
+export { SelectField } from './select-field';
 export { MultiSelectSheet, SelectSheet } from './select-sheet';
 export { Sheet } from './sheet';
 export { SkeletonRows } from './skeleton';

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, type Tone } from '@/theme';
 import { StatusPill } from './status-pill';
@@ -9,10 +8,9 @@ interface SectionTitleProps {
   count?: number;
   /** The colour of the count. */
   tone?: Tone;
-  trailing?: ReactNode;
 }
 
-export function SectionTitle({ title, count, tone = 'brand', trailing }: SectionTitleProps) {
+export function SectionTitle({ title, count, tone = 'brand' }: SectionTitleProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -24,7 +22,6 @@ export function SectionTitle({ title, count, tone = 'brand', trailing }: Section
           <StatusPill label={String(count)} tone={tone} />
         </View>
       )}
-      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -32,5 +29,4 @@ export function SectionTitle({ title, count, tone = 'brand', trailing }: Section
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm },
   title: { flexShrink: 1 },
-  trailing: { marginLeft: 'auto' },
 }));

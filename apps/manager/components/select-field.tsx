@@ -5,72 +5,41 @@ import { makeStyles } from '@/theme';
 import { FieldFrame, type FieldProps } from './field';
 import { Icon } from './icon';
 import type { Option } from './option-list';
-import { MultiSelectSheet, SelectSheet, type MultipleChoice, type SingleChoice } from './select-sheet';
+import { SelectSheet, type SingleChoice } from './select-sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface SelectBase<Value extends string> extends FieldProps {
+export interface SelectFieldProps<Value extends string> extends FieldProps, SingleChoice<Value> {
   options: readonly Option<Value>[];
-  placeholder?: string;
 }
-
-export type SelectFieldProps<Value extends string> = SelectBase<Value> & SingleChoice<Value>;
-export type MultiSelectFieldProps<Value extends string> = SelectBase<Value> & MultipleChoice<Value>;
-
-const labelOf = (options: readonly Option[], value: string | null | undefined) =>
-  options.find((option) => option.value === value)?.label;
 
 export function SelectField<Value extends string>(props: SelectFieldProps<Value>) {
-  const [open, setOpen] = useState(false);
-  const shown = props.value === null ? props.noneLabel : labelOf(props.options, props.value);
-  return (
-    <>
-      <SelectBox {...props} shown={shown} onOpen={() => setOpen(true)} />
-      <SelectSheet {...props} title={props.label} visible={open} onClose={() => setOpen(false)} />
-    </>
-  );
-}
-
-export function MultiSelectField<Value extends string>(props: MultiSelectFieldProps<Value>) {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const total = props.value.length;
-  const shown = total > 1 ? t('common.field.selected', { total }) : labelOf(props.options, props.value[0]);
-  return (
-    <>
-      <SelectBox {...props} shown={shown} onOpen={() => setOpen(true)} />
-      <MultiSelectSheet {...props} title={props.label} visible={open} onClose={() => setOpen(false)} />
-    </>
-  );
-}
-
-interface SelectBoxProps extends FieldProps {
-  shown?: string;
-  placeholder?: string;
-  onOpen: () => void;
-}
-
-function SelectBox({ shown, placeholder, onOpen, ...field }: SelectBoxProps) {
+  const { label, options, value, noneLabel, disabled } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const text = shown ?? placeholder ?? t('common.field.choose');
+  const [open, setOpen] = useState(false);
+  const shown = value === null ? noneLabel : options.find((option) => option.value === value)?.label;
+  const text = shown ?? t('common.field.choose');
   return (
-    <FieldFrame {...field}>
-      <Touchable
-        aria-label={t('common.field.withValue', { label: field.label, value: text })}
-        disabled={field.disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          onOpen();
-        }}
-        style={styles.value}
-      >
-        <Text variant="input" color={shown ? 'text' : 'placeholder'} numberOfLines={2} style={styles.text}>
-          {text}
-        </Text>
-        <Icon name="chevron-down-outline" />
-      </Touchable>
-    </FieldFrame>
+    <>
+      <FieldFrame {...props}>
+        <Touchable
+          aria-label={t('common.field.withValue', { label, value: text })}
+          disabled={disabled}
+          onPress={() => {
+            Keyboard.dismiss();
+            setOpen(true);
+          }}
+          style={styles.value}
+        >
+          <Text variant="input" color={shown ? 'text' : 'placeholder'} numberOfLines={2} style={styles.text}>
+            {text}
+          </Text>
+          <Icon name="chevron-down-outline" />
+        </Touchable>
+      </FieldFrame>
+      <SelectSheet {...props} title={label} visible={open} onClose={() => setOpen(false)} />
+    </>
   );
 }
 

@@ -17,7 +17,7 @@ export interface SingleChoice<Value extends string> {
   noneLabel?: string;
 }
 
-export interface MultipleChoice<Value extends string> {
+interface MultipleChoice<Value extends string> {
   value: readonly Value[];
   onChange: (value: Value[]) => void;
 }

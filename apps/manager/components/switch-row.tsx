@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;

@@ -20,7 +20,7 @@ const singlePassValues = {
     text.replace(/\{\{(\w+)\}\}/g, (_placeholder, name: string) => String(values[name] ?? '')),
 } as const;
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 void i18n
   .use(singlePassValues)

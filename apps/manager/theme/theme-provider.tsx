@@ -1,3 +1,4 @@
+import type { ThemeChoice } from '@field-team-tracker/core/contract';
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,8 +7,6 @@ import { Appearance, Platform } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './themes';
 import { useSystemScheme } from './use-system-scheme';
 import { ThemeContext } from './use-theme';
-
-export type ThemeChoice = 'light' | 'dark' | 'system';
 
 function toNavigationTheme({ scheme, colors }: Theme) {
   return {

@@ -1,8 +1,8 @@
+import { themeChoiceSchema } from '@field-team-tracker/core/contract';
 import { saveEdit, showFailure, useMember } from '@/api';
 import { Card, MetaLine, Screen, Segmented } from '@/components';
 import { useTranslation } from '@/i18n';
 
-const CHOICES = ['light', 'dark', 'system'] as const;
 const ICONS = { light: 'sunny-outline', dark: 'moon-outline', system: 'phone-portrait-outline' } as const;
 
 export function ThemeScreen() {
@@ -13,7 +13,10 @@ export function ThemeScreen() {
       <Card title={t('more.theme.heading')} description={t('more.theme.explanation')}>
         <Segmented
           label={t('more.theme.title')}
-          options={CHOICES.map((value) => ({ value, label: t(`more.theme.choices.${value}`) }))}
+          options={themeChoiceSchema.options.map((value) => ({
+            value,
+            label: t(`more.theme.choices.${value}`),
+          }))}
           value={theme}
           onChange={(choice) =>
             void saveEdit({ kind: 'changeAccount', body: { theme: choice } }).catch(showFailure)

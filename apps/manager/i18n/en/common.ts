@@ -9,7 +9,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   refresh: 'Refresh',
   retry: 'Try again',
@@ -31,7 +30,6 @@ export const common = {
     noOptions: 'Nothing to choose from yet',
     noMatches: 'No matches',
     noMatchesHint: 'Check the spelling or try fewer letters.',
-    selected: '{{total}} selected',
   },
   discard: {
     title: 'Discard changes?',

@@ -9,4 +9,4 @@
 export { canShowMap } from './engine';
 export { MapView } from './map-view';
 export { PinPicker } from './pin-picker';
-export type { MapLine, MapMarker } from './types';
+export type { MapMarker } from './types';
