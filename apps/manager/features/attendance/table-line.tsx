@@ -1,8 +1,9 @@
 import type { WorkDay } from '@field-team-tracker/core/contract';
 import { formatKm } from '@field-team-tracker/core/text';
 import { router } from 'expo-router';
-import { dateLabel, timeOfDay } from '@/features/day/day-times';
+import { timeOfDay } from '@/features/day/day-times';
 import { t } from '@/i18n';
+import { dateLabel } from '@/i18n/dates';
 import { routes } from '@/navigation/routes';
 import { marksOf } from './marks';
 import type { PersonTotal, TableLine } from './table-lines';

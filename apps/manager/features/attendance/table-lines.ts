@@ -1,6 +1,6 @@
 import type { AttendanceReport, WorkDay } from '@field-team-tracker/core/contract';
-import { dateLabel } from '@/features/day/day-times';
 import { t } from '@/i18n';
+import { dateLabel } from '@/i18n/dates';
 
 export type PersonTotal = NonNullable<AttendanceReport['totals']>['byEmployee'][number];
 

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useController, type Control } from 'react-hook-form';
 import { useToday } from '@/api';
 import { Button, Card, FormDateField, IconButton, InfoStrip, Row, Text } from '@/components';
 import { useTranslation } from '@/i18n';
+import { fullDateLabel } from '@/i18n/dates';
 import { makeStyles } from '@/theme';
 import { sortedSet, type Schedule } from './schedule-form';
 
@@ -45,7 +44,7 @@ export function HolidaysCard({ control }: { control: Control<Schedule, unknown, 
       </Row>
       {fieldState.error?.message ? <InfoStrip tone="danger" text={fieldState.error.message} /> : null}
       {comingFirst.map((date) => {
-        const label = format(parseISO(`${date}T12:00`), 'EEE d MMM yyyy');
+        const label = fullDateLabel(date);
         return (
           <Row key={date} style={styles.holiday}>
             <Text variant="label" color={isPast(date) ? 'textMeta' : 'text'} tabular style={styles.fill}>

@@ -1,12 +1,11 @@
 import type { Company } from '@field-team-tracker/core/contract';
-import { format } from 'date-fns/format';
-import { setDay } from 'date-fns/setDay';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { http, useCompany, useOnlineAction } from '@/api';
 import { Button, Card, ChipRow, FilterChip, FormTimeField, InfoStrip, Row, Screen } from '@/components';
 import { useSettingsForm } from '@/features/more/use-settings-form';
 import { useTranslation } from '@/i18n';
+import { weekdayLabel } from '@/i18n/dates';
 import { space } from '@/theme';
 import { HolidaysCard } from './holidays-card';
 import { scheduleChanges, scheduleFormSchema, scheduleOf, sortedSet, type Schedule } from './schedule-form';
@@ -59,7 +58,7 @@ function DaysCard({ control }: CardProps) {
         {MONDAY_FIRST.map((day) => (
           <FilterChip
             key={day}
-            label={format(setDay(0, day), 'EEE')}
+            label={weekdayLabel(day)}
             selected={days.includes(day)}
             onPress={() => toggle(day)}
           />

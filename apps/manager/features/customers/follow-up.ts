@@ -1,5 +1,5 @@
-import { dateLabel } from '@/features/day/day-times';
 import { t } from '@/i18n';
+import { dateLabel } from '@/i18n/dates';
 import type { Tone } from '@/theme';
 
 export function describeFollowUp(followUpDate: string, today: string): { text: string; tone?: Tone } {

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useToday } from '@/api';
 import { Card, StatusPill, Text, TimelineRow } from '@/components';
-import { dateLabel, timeOfDay } from '@/features/day/day-times';
+import { timeOfDay } from '@/features/day/day-times';
 import { describeVisit } from '@/features/visits/describe-visit';
+import { dateLabel } from '@/i18n/dates';
 import { routes } from '@/navigation/routes';
 
 /** Each visit opens the day of the employee who made it. */

@@ -17,11 +17,12 @@ import {
   useDiscardGuard,
 } from '@/components';
 import { useTranslation } from '@/i18n';
+import { dateLabel } from '@/i18n/dates';
 import { formatDuration } from '@/i18n/units';
 import { space } from '@/theme';
 import { correctionFormSchema, minutesAfter, recordedTimes } from './correction-form';
 import { DayNotStarted } from './day-not-started';
-import { dateLabel, zoneNote } from './day-times';
+import { zoneNote } from './day-times';
 import { useDay } from './use-day';
 
 export function CorrectionScreen() {

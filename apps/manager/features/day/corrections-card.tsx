@@ -3,8 +3,9 @@ import { localDate, localTime } from '@field-team-tracker/core/time';
 import { View } from 'react-native';
 import { Card, Text } from '@/components';
 import { t } from '@/i18n';
+import { dateLabel } from '@/i18n/dates';
 import { makeStyles } from '@/theme';
-import { dateLabel, timeOfDay } from './day-times';
+import { timeOfDay } from './day-times';
 
 function change({ field, originalAt, correctedAt }: Correction, workDay: WorkDay): string {
   const to = timeOfDay(correctedAt, workDay);

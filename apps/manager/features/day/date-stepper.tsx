@@ -2,7 +2,7 @@ import { addDays } from '@field-team-tracker/core/time';
 import { StyleSheet, View } from 'react-native';
 import { DateButton, Icon, IconButton, Row, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { dateLabel } from './day-times';
+import { dateLabel } from '@/i18n/dates';
 
 interface DateStepperProps {
   date: string;

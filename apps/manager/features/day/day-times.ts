@@ -1,7 +1,5 @@
 import type { WorkDay } from '@field-team-tracker/core/contract';
 import { daysBetween, localDate, localTime, MINUTE, zoneOffset } from '@field-team-tracker/core/time';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { t } from '@/i18n';
 
 type DayInZone = Pick<WorkDay, 'date' | 'timeZone'>;
@@ -22,10 +20,6 @@ export function periodOfDay(from: string, to: string, workDay: DayInZone): strin
   const began = sameDay ? localTime(Date.parse(from), workDay.timeZone) : timeOfDay(from, workDay);
   return t('day.timeline.period', { from: began, to: timeOfDay(to, workDay) });
 }
-
-/** "Wed 6 Jan", with the year when it is not that of `today`. */
-export const dateLabel = (date: string, today: string) =>
-  format(parseISO(`${date}T12:00`), date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 
 /** Names the work day's zone, if this device's clock would have shown other times. */
 export function zoneNote(

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { http, reads, useOnlineAction, useRead, useServerAddress } from '@/api';
 import { Button, Card, InfoStrip, Text } from '@/components';
-import { useDateAndTime, useZoneNote } from '@/features/customers/company-time';
+import { useDateAndTime, useZoneNote } from '@/features/company/company-time';
 import { useTranslation } from '@/i18n';
 import { makeStyles } from '@/theme';
 

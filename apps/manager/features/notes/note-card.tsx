@@ -1,7 +1,7 @@
 import type { Note } from '@field-team-tracker/core/contract';
 import { View } from 'react-native';
 import { Avatar, Card, Row, StatusPill, Text } from '@/components';
-import { useDateAndTime } from '@/features/customers/company-time';
+import { useDateAndTime } from '@/features/company/company-time';
 import { useTranslation } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { ReplyBox } from './reply-box';

@@ -2,7 +2,7 @@ import type { Note } from '@field-team-tracker/core/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card, EmptyState, List, QueryView, Row, Screen, StatusPill, Text } from '@/components';
-import { useDateAndTime, useZoneNote } from '@/features/customers/company-time';
+import { useDateAndTime, useZoneNote } from '@/features/company/company-time';
 import { useTranslation } from '@/i18n';
 import { routes } from '@/navigation/routes';
 import { space } from '@/theme';

@@ -1,7 +1,6 @@
 import { addDays, weekdayOf } from '@field-team-tracker/core/time';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { t } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
 
 export const PRESETS = ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
 export type Preset = (typeof PRESETS)[number];
@@ -40,7 +39,7 @@ export function rangeOf(period: Period, today: string, workingDays: number[]): D
 
 /** "4 – 10 Jan 2027": the first day leaves out what it shares with the last. */
 export function rangeLabel({ from, to }: DateRange): string {
-  const write = (date: string, pattern = 'd MMM yyyy') => format(parseISO(`${date}T12:00`), pattern);
+  const write = (date: string, pattern = 'd MMM yyyy') => formatDate(date, pattern);
   if (from === to) return write(to);
   const share = (length: number) => from.slice(0, length) === to.slice(0, length);
   const first = share(7) ? write(from, 'd') : share(4) ? write(from, 'd MMM') : write(from);

@@ -1,6 +1,7 @@
 import { localDate, localTime, toIso } from '@field-team-tracker/core/time';
 import { serverNow, useCompany, useToday } from '@/api';
-import { dateLabel, zoneNote } from '@/features/day/day-times';
+import { zoneNote } from '@/features/day/day-times';
+import { dateLabel } from '@/i18n/dates';
 
 /** "Wed 6 Jan, 10:42" in the company's zone. */
 export function useDateAndTime(instant: string): string {
