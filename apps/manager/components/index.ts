@@ -21,6 +21,7 @@ export type { HeaderAction } from './screen-header';
 export { SearchBox } from './search-box';
 export { SectionTitle } from './section-title';
 export { Segmented } from './segmented';
+export { SelectChip } from './select-chip';
 export { SelectField } from './select-field';
 export { MultiSelectSheet, SelectSheet } from './select-sheet';
 export { Sheet } from './sheet';

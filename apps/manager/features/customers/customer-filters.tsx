@@ -1,50 +1,24 @@
-import { useState } from 'react';
 import type { CustomerFilter } from '@/api';
-import { ChipRow, FilterChip, SelectSheet, type Option } from '@/components';
+import { ChipRow, FilterChip, SelectChip } from '@/components';
+import { useEmployeeOptions } from '@/features/employees/use-employee-options';
 import { useTranslation } from '@/i18n';
 import { tagOptions } from './tags';
-import { useAssigneeFilterOptions } from './use-assignee-options';
 
 export type Filters = Pick<CustomerFilter, 'tag' | 'assigneeId' | 'due'>;
 
-interface ChoiceChipProps<Value extends string> {
-  title: string;
-  noneLabel: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function ChoiceChip<Value extends string>({ value, onChange, ...sheet }: ChoiceChipProps<Value>) {
-  const [open, setOpen] = useState(false);
-  const label = sheet.options.find((option) => option.value === value)?.label ?? sheet.title;
-  return (
-    <>
-      <FilterChip dropdown label={label} selected={value !== undefined} onPress={() => setOpen(true)} />
-      <SelectSheet
-        {...sheet}
-        visible={open}
-        onClose={() => setOpen(false)}
-        value={value ?? null}
-        onChange={(chosen) => onChange(chosen ?? undefined)}
-      />
-    </>
-  );
-}
-
 export function CustomerFilters({ value, onChange }: { value: Filters; onChange: (next: Filters) => void }) {
   const { t } = useTranslation();
-  const assignees = useAssigneeFilterOptions();
+  const assignees = useEmployeeOptions();
   return (
     <ChipRow>
-      <ChoiceChip
+      <SelectChip
         title={t('customers.fields.tag')}
         noneLabel={t('customers.filter.anyTag')}
         options={tagOptions()}
         value={value.tag}
         onChange={(tag) => onChange({ ...value, tag })}
       />
-      <ChoiceChip
+      <SelectChip
         title={t('customers.fields.assignee')}
         noneLabel={t('customers.filter.anyone')}
         options={assignees}

@@ -4,20 +4,6 @@ import { useEmployees } from '@/api';
 import type { Option } from '@/components';
 import { t } from '@/i18n';
 
-/** Everyone, since a deactivated employee's customers have to be found to be handed over. */
-export function useAssigneeFilterOptions(): Option[] {
-  const { data: employees } = useEmployees();
-  return useMemo(
-    () =>
-      (employees ?? []).map(({ id, name, code, active }) => ({
-        value: id,
-        label: name,
-        detail: active ? code : t('customers.fields.deactivated', { code }),
-      })),
-    [employees],
-  );
-}
-
 /** The active employees, and the present assignee even if deactivated or not loaded. */
 export function useAssigneeOptions(customer?: Customer): Option[] {
   const { data: employees } = useEmployees();

@@ -37,7 +37,7 @@ export function DayIdentity({ employee, day }: { employee: Day['employee']; day:
   return (
     <IdentityCard
       name={name}
-      subline={active ? code : t('day.identity.deactivated', { code })}
+      subline={active ? code : t('employees.deactivatedCode', { code })}
       phone={phone}
       pill={day ? <DayStatus day={day} /> : <StatusPill label={t('common.loading')} tone="neutral" />}
       facts={factsOf(day)}

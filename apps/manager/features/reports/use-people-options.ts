@@ -1,20 +1,8 @@
-import { useMemo } from 'react';
-import { useEmployees } from '@/api';
-import type { Option } from '@/components';
+import { useEmployeeOptions } from '@/features/employees/use-employee-options';
 import { t } from '@/i18n';
 
-/** Everyone to filter by. Deactivated people keep their history, so they are offered too. */
 export function usePeopleOptions() {
-  const employees = useEmployees().data;
-  const options = useMemo(
-    () =>
-      (employees ?? []).map(({ id, name, code, active }): Option => ({
-        value: id,
-        label: name,
-        detail: active ? code : t('day.identity.deactivated', { code }),
-      })),
-    [employees],
-  );
+  const options = useEmployeeOptions();
   /** "Everyone", a name, or "3 people". */
   function labelOf(ids: readonly string[]): string {
     if (ids.length === 0) return t('attendance.people.everyone');

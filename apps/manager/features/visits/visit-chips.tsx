@@ -1,6 +1,5 @@
 import type { VisitQuery } from '@field-team-tracker/core/contract';
-import { useState } from 'react';
-import { FilterChip, SelectSheet } from '@/components';
+import { SelectChip } from '@/components';
 import { usePeopleOptions } from '@/features/reports/use-people-options';
 import { useTranslation } from '@/i18n';
 
@@ -16,34 +15,20 @@ interface VisitChipsProps {
 export function VisitChips({ value, onChange }: VisitChipsProps) {
   const { t } = useTranslation();
   const people = usePeopleOptions();
-  const [open, setOpen] = useState<'employee' | 'verification' | null>(null);
   const { employeeId, verified } = value;
   const verification = verified === undefined ? 'any' : verified ? 'verified' : 'unverified';
   return (
     <>
-      <FilterChip
-        dropdown
+      <SelectChip
         label={people.labelOf(employeeId ? [employeeId] : [])}
-        selected={employeeId !== undefined}
-        onPress={() => setOpen('employee')}
-      />
-      <FilterChip
-        dropdown
-        label={t(`visits.list.${verification}`)}
-        selected={verified !== undefined}
-        onPress={() => setOpen('verification')}
-      />
-      <SelectSheet
-        visible={open === 'employee'}
         title={t('attendance.columns.person')}
         options={people.options}
         noneLabel={t('attendance.people.everyone')}
-        value={employeeId ?? null}
-        onChange={(id) => onChange({ verified, employeeId: id ?? undefined })}
-        onClose={() => setOpen(null)}
+        value={employeeId}
+        onChange={(id) => onChange({ verified, employeeId: id })}
       />
-      <SelectSheet
-        visible={open === 'verification'}
+      <SelectChip
+        selected={verified !== undefined}
         title={t('visits.list.verification')}
         options={[
           { value: 'any', label: t('visits.list.any') },
@@ -56,7 +41,6 @@ export function VisitChips({ value, onChange }: VisitChipsProps) {
         ]}
         value={verification}
         onChange={(chosen) => onChange({ employeeId, verified: VERIFICATIONS[chosen ?? 'any'] })}
-        onClose={() => setOpen(null)}
       />
     </>
   );

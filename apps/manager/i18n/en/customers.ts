@@ -12,7 +12,6 @@ export const customers = {
     tag: 'Tag',
     assignee: 'Assignee',
     followUp: 'Follow-up date',
-    deactivated: '{{code}} · deactivated',
   },
   filter: { anyTag: 'Any tag', anyone: 'Anyone', due: 'Follow-up due', clear: 'Clear search and filters' },
   empty: {

@@ -12,7 +12,6 @@ export const day = {
     notEnded: 'not ended',
   },
   identity: {
-    deactivated: '{{code}} · deactivated',
     start: 'Start',
     end: 'End',
     lastSeen: 'Last seen',

@@ -5,6 +5,7 @@ export const employees = {
   added: 'Employee added',
   search: 'Search name, code or phone',
   partial: 'Only the first part of this list is on this device. The rest will load when you’re back online.',
+  deactivatedCode: '{{code}} · deactivated',
   states: { paired: 'Paired', unpaired: 'Not paired', deactivated: 'Deactivated' },
   empty: {
     title: 'No employees yet',
