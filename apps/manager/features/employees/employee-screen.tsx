@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { changedFields, reads, saveEdit, showSaved, useRead, useSubmit } from '@/api';
 import { Button, Card, IdentityCard, InfoStrip, QueryView, Screen, useDiscardGuard } from '@/components';
-import { DeleteButton } from '@/features/customers/delete-button';
+import { DeleteButton } from '@/features/deletion/delete-button';
 import { useTranslation } from '@/i18n';
 import { DeactivateButton, ReactivateCard } from './activation';
 import { EmployeeForm, useEmployeeForm } from './employee-form';
