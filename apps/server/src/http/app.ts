@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import type { IncomingMessage } from 'node:http';
 import { createSecureContext } from 'node:tls';
 import { constants as zlib } from 'node:zlib';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
@@ -64,7 +65,9 @@ export async function buildApp(config: Config, db: Database, options: AppOptions
   });
   await app.register(webApp);
   await app.register(async (api) => {
-    api.addHook('onRequest', (_, reply, done) => {
+    api.addHook('onRequest', ({ raw }, reply, done) => {
+      // Many clients name a type on every call, and Fastify would then insist on a body.
+      if (!hasBody(raw)) delete raw.headers['content-type'];
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
       done();
     });
@@ -72,6 +75,9 @@ export async function buildApp(config: Config, db: Database, options: AppOptions
   });
   return app;
 }
+
+const hasBody = ({ headers }: IncomingMessage) =>
+  'transfer-encoding' in headers || Number(headers['content-length']) > 0;
 
 function tlsOptions({ TLS_CERT, TLS_KEY }: Config): object {
   if (!TLS_CERT || !TLS_KEY) return {};

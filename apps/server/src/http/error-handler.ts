@@ -21,7 +21,12 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
     const megabytes = Math.round(request.routeOptions.bodyLimit / 2 ** 20);
     return new ApiError(413, 'too_large', `This is over the limit of ${megabytes} MB.`);
   }
-  if (error.statusCode === 415) return refused('unreadable', 'This route does not take that Content-Type.');
+  if (error.statusCode === 415) {
+    const [type = 'application/json'] = request.routeOptions.schema?.consumes ?? [];
+    return refused('unreadable', `Send the body with Content-Type: ${type}.`);
+  }
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY')
+    return refused('unreadable', 'The body is not valid JSON.');
   if (error.statusCode && error.statusCode < 500)
     return refused('unreadable', 'The request could not be read.');
   if (isOutage(error)) {
@@ -39,7 +44,7 @@ function explainFields(problems: NonNullable<FastifyError['validation']>): ApiEr
     if (field) fields[field] ??= message;
   }
   const [message] = Object.values(fields);
-  return message
-    ? new ApiError(422, 'invalid', message, { fields })
-    : refused('invalid', 'Send a JSON object.');
+  if (message) return new ApiError(422, 'invalid', message, { fields });
+  const unknown = problems.find(({ keyword }) => keyword === 'unrecognized_keys');
+  return refused('invalid', unknown?.message ?? 'Send a JSON object.');
 }

@@ -38,8 +38,11 @@ export const emailSchema = z
   .max(254, 'Use at most 254 characters.')
   .regex(z.regexes.html5Email, 'Enter an email address, such as name@example.com.');
 
-/** An id that names an existing record. */
-export const idSchema = z.string({ error: 'Give an id.' }).regex(/^[\w-]{1,64}$/, 'This is not an id.');
+/** An id that names an existing record. Ids are kept in lower case, and some systems write a UUID in capitals. */
+export const idSchema = z
+  .string({ error: 'Give an id.' })
+  .regex(/^[\w-]{1,64}$/, 'This is not an id.')
+  .toLowerCase();
 
 /** An id that the caller makes, so that sending a record twice stores it once. */
 export const clientIdSchema = z.guid({ error: 'Give a UUID.' }).toLowerCase();

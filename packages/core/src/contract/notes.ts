@@ -43,7 +43,7 @@ export type NoteChanges = z.infer<typeof noteChangesSchema>;
 
 export const reportedNoteSchema = z.object({
   customerId: idSchema,
-  visitId: idSchema.toLowerCase().nullish(),
+  visitId: idSchema.nullish(),
   text: requiredText(LIMITS.noteLength, 'Write a note.'),
   flagged: z.boolean({ error: 'Give true or false.' }),
 });
