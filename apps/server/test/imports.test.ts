@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { useServer } from './support';
+import { rowReader } from './support/tables';
 
 const server = useServer();
 
@@ -68,6 +69,29 @@ test('confirming several times imports once', async () => {
   const other = await server.newCompany();
   await upload(other, 'customers', 'name\nTheirs', 'importId=a');
   expect(await other.all('/customers')).toMatchObject([{ name: 'Theirs' }]);
+});
+
+test.each(['dryrun=true', 'dry_run=true', 'map.followUpDate=When'])(
+  'an import with the misspelt %s is refused',
+  async (query) => {
+    const company = await server.newCompany();
+    const { status, body } = await upload(company, 'customers', 'name,When\nShop,2027-03-04', query);
+    expect([status, body.message]).toEqual([422, expect.stringMatching(/dryRun.*follow_up/)]);
+    expect(await company.all('/customers')).toEqual([]);
+  },
+);
+
+test('a repeat gets the first result, and a deleted customer is kept nowhere', async () => {
+  const company = await server.newCompany();
+  const file = 'name,phone,assignee_code\nSkipped,,E9\nForgettable,020 7946 0777,';
+  const send = async () => (await upload(company, 'customers', file, 'importId=shops 4.3.csv')).body;
+  const first = await send();
+  expect(first).toMatchObject({ imported: 1, preview: [{ name: 'Forgettable' }] });
+  const [{ id }] = await company.all('/customers');
+  await company.delete(`/customers/${id}`);
+  expect(await send()).toEqual(first);
+  const readRows = await rowReader(server.app.db);
+  expect((await readRows()).filter((row) => /Forgettable|79460777/.test(row))).toEqual([]);
 });
 
 test('a file with unknown headers waits for its columns to be chosen', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boundedText, idSchema, queryFlagSchema } from './fields';
+import { boundedText, queryFlagSchema, requiredText } from './fields';
 
 /** The columns of each import, under the headers that need no mapping. */
 export const IMPORT_FIELDS = {
@@ -9,18 +9,26 @@ export const IMPORT_FIELDS = {
 export type ImportKind = keyof typeof IMPORT_FIELDS;
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
 
-/** `map.FIELD=Header` names a field's column; an empty value leaves the field out. */
+/**
+ * `map.FIELD=Header` names a field's column; an empty value leaves the field out. Other names are refused, or a
+ * misspelt `dryRun` would import for real.
+ */
 export const importQuerySchema = (kind: ImportKind) =>
-  z.object({
-    dryRun: queryFlagSchema.default(false),
-    country: z
-      .string()
-      .toUpperCase()
-      .regex(/^[A-Z]{2}$/, 'Give a two-letter country code, such as GB.')
-      .optional(),
-    importId: idSchema.optional(),
-    ...Object.fromEntries(IMPORT_FIELDS[kind].map((field) => [`map.${field}`, boundedText(300).optional()])),
-  });
+  z.strictObject(
+    {
+      dryRun: queryFlagSchema.default(false),
+      country: z
+        .string()
+        .toUpperCase()
+        .regex(/^[A-Z]{2}$/, 'Give a two-letter country code, such as GB.')
+        .optional(),
+      importId: requiredText(100, 'Give an id for this import.').optional(),
+      ...Object.fromEntries(
+        IMPORT_FIELDS[kind].map((field) => [`map.${field}`, boundedText(300).optional()]),
+      ),
+    },
+    `An import takes only dryRun, country, importId and map.FIELD, for ${IMPORT_FIELDS[kind].join(', ')}.`,
+  );
 
 const rowRemarkSchema = z.object({ row: z.number(), reason: z.string() });
 

@@ -53,10 +53,16 @@ export function review<Values>(
 
 const inRowOrder = (remarks: Remark[]) => [...remarks].sort((a, b) => a.row - b.row);
 
-export function summarise(
-  draft: Draft<Record<string, string | number | null>>,
-  imported: number,
-): ImportResult {
+type AnyDraft = Draft<Record<string, string | number | null>>;
+
+export const previewOf = (rows: AnyDraft['rows']): ImportResult['preview'] =>
+  rows
+    .slice(0, PREVIEW_ROWS)
+    .map(({ values }) =>
+      Object.fromEntries(Object.entries(values).map(([field, value]) => [field, value?.toString() ?? null])),
+    );
+
+export function summarise(draft: AnyDraft, imported: number): ImportResult {
   return {
     valid: draft.rows.length,
     invalid: draft.skipped.length,
@@ -64,12 +70,6 @@ export function summarise(
     skipped: inRowOrder(draft.skipped),
     warnings: inRowOrder(draft.warnings),
     ...draft.layout,
-    preview: draft.rows
-      .slice(0, PREVIEW_ROWS)
-      .map(({ values }) =>
-        Object.fromEntries(
-          Object.entries(values).map(([field, value]) => [field, value?.toString() ?? null]),
-        ),
-      ),
+    preview: previewOf(draft.rows),
   };
 }

@@ -1,5 +1,5 @@
 export { readCustomers, reviewCustomers, type CustomerValues } from './customers';
-export { summarise, type Draft } from './draft';
+export { previewOf, summarise, type Draft } from './draft';
 export { readEmployees, reviewEmployees } from './employees';
 export { CsvError } from './errors';
 export type { ImportOptions } from './sheet';

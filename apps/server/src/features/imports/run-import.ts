@@ -1,9 +1,9 @@
 import type { ImportResult } from '@field-team-tracker/core/contract';
-import { CsvError, summarise, type Draft, type ImportOptions } from '@field-team-tracker/core/csv';
+import { CsvError, previewOf, summarise, type Draft, type ImportOptions } from '@field-team-tracker/core/csv';
 import type { CompanyDb } from '../../db/company-db';
 import { ApiError, refused } from '../../http/errors';
 import type { Importer } from './importers';
-import { findImport } from './queries';
+import { findImport, keepImport } from './queries';
 
 export interface ImportRequest extends ImportOptions {
   bytes: Uint8Array;
@@ -32,15 +32,15 @@ export async function runImport<Values extends Record<string, string | number | 
   return scope.transaction(async (db) => {
     await db.lockCompany();
     const first = importId && (await findImport(db, kind, importId));
-    if (first) return first;
+    if (first) {
+      const skipped = new Set(first.skipped.map(({ row }) => row));
+      return { ...first, preview: previewOf(draft.rows.filter(({ row }) => !skipped.has(row))) };
+    }
     const checked = await check(db, importer, draft);
     const rows = checked.rows.map(({ values }) => values);
     await importer.store(db, rows, now);
     const result = summarise(checked, rows.length);
-    if (importId)
-      await db
-        .insert('imports', { kind, importId, result: JSON.stringify(result), createdAt: now })
-        .execute();
+    if (importId) await keepImport(db, kind, importId, result, now);
     return result;
   });
 }
