@@ -1,4 +1,4 @@
-const MINUTE = 60_000;
+import { MINUTE } from '../time/units';
 
 /** A ping that claims a worse accuracy is skipped. */
 export const WORST_ACCURACY_M = 100;
