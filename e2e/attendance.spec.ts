@@ -1,10 +1,8 @@
 import { addDays, instantAt } from '@field-team-tracker/core/time';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { expect, minutesAgo, north, stay, test, walk } from './support';
+import { button, expect, minutesAgo, north, stay, test, walk } from './support';
 import type { TestCompany } from './support/company';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 const clockOf = (company: TestCompany) => (days: number, time: string) =>
   instantAt(addDays(company.today, days), time, company.company.timeZone);

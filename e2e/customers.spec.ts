@@ -1,7 +1,5 @@
 import { addDays } from '@field-team-tracker/core/time';
-import { expect, minutesAgo, north, stay, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button, expect, minutesAgo, north, stay, test } from './support';
 
 test('a flagged note that is answered and marked reviewed leaves Reviews', async ({
   page,

@@ -1,9 +1,8 @@
 import { addDays, instantAt } from '@field-team-tracker/core/time';
 import type { Page } from '@playwright/test';
-import { expect, minutesAgo, north, stay, test, walk } from './support';
+import { button, expect, minutesAgo, north, stay, test, walk } from './support';
 import type { TestCompany } from './support/company';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const exactly = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 const scale = (page: Page) => page.locator('.leaflet-control-scale-line').filter({ visible: true });
 

@@ -1,17 +1,15 @@
 import { pairPhone } from '../apps/server/src/simulator/phone';
-import { expect, minutesAgo, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { exactButton, expect, minutesAgo, test } from './support';
 
 test('an employee is added, paired and deactivated', async ({ page, serverUrl, openApp }) => {
   await openApp('/more/employees');
-  await button(page, 'Add employee').first().click();
+  await exactButton(page, 'Add employee').first().click();
   await page.getByLabel('Name', { exact: true }).fill('Asha Rao');
   await page.getByLabel('Phone', { exact: true }).fill('07400 123456');
   await page.getByLabel('Employee code').fill('AR1');
   await page.keyboard.press('Enter');
 
-  await button(page, 'Get pairing code').click();
+  await exactButton(page, 'Get pairing code').click();
   await expect(page.getByText(serverUrl, { exact: true })).toBeVisible();
   await expect(page.getByText(/^Works once, until /)).toBeVisible();
   const phone = await pairPhone(serverUrl, await page.getByTestId('pairing-code').innerText());
@@ -19,13 +17,13 @@ test('an employee is added, paired and deactivated', async ({ page, serverUrl, o
   await expect(page.getByText('Phone paired')).toBeVisible();
   await phone.startDay(minutesAgo(5));
 
-  await button(page, 'Deactivate employee').click();
-  await button(page, 'Deactivate').click();
+  await exactButton(page, 'Deactivate employee').click();
+  await exactButton(page, 'Deactivate').click();
   await expect(page.getByText('Employee deactivated')).toBeVisible();
   await expect(phone.call('GET', '/companion/customers')).rejects.toMatchObject({ status: 401 });
-  await expect(button(page, 'Delete employee')).toHaveCount(0);
-  await button(page, 'Back').click();
-  await expect(button(page, 'Deactivated, 1')).toBeVisible();
+  await expect(exactButton(page, 'Delete employee')).toHaveCount(0);
+  await exactButton(page, 'Back').click();
+  await expect(exactButton(page, 'Deactivated, 1')).toBeVisible();
 });
 
 test('search finds people by name, code and number, and one with no history is deleted', async ({
@@ -47,8 +45,8 @@ test('search finds people by name, code and number, and one with no history is d
   }
 
   await shown.click();
-  await button(page, 'Delete employee').click();
-  await button(page, 'Delete').click();
+  await exactButton(page, 'Delete employee').click();
+  await exactButton(page, 'Delete').click();
   await expect(page.getByText('Nobody matches')).toBeVisible();
   expect((await company.call('GET', '/employees')).items).toMatchObject([{ name: 'Ben Cole' }]);
 });

@@ -1,10 +1,8 @@
-import { expect, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { exactButton, expect, test } from './support';
 
 async function pick(page, lines, encoding = 'utf8') {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
+  await exactButton(page, 'Choose a file').click();
   const buffer = Buffer.from(lines.join('\r\n'), encoding);
   await (await chooser).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer });
 }
@@ -12,14 +10,14 @@ async function pick(page, lines, encoding = 'utf8') {
 test('of ten customers, two with blank names are skipped with reasons', async ({ page, openApp }) => {
   const names = ['Shop A', 'Shop B', '', 'Shop C', 'Shop D', 'Shop E', ' ', 'Shop F', 'Shop G', 'Shop H'];
   await openApp('/customers');
-  await button(page, 'Import CSV').first().click();
+  await exactButton(page, 'Import CSV').first().click();
   await pick(page, ['name,phone,tag', ...names.map((name, index) => `${name},020 7946 001${index},active`)]);
-  await button(page, 'Preview').click();
-  await button(page, 'Import 8 customers').dblclick();
+  await exactButton(page, 'Preview').click();
+  await exactButton(page, 'Import 8 customers').dblclick();
 
   await expect(page.getByText('8 imported, 2 skipped')).toBeVisible();
   await expect(page.getByTestId('remark')).toHaveText([/^Row 4.*name/i, /^Row 8.*name/i]);
-  await button(page, 'Done').click();
+  await exactButton(page, 'Done').click();
   await expect(page.getByText('Shop A')).toHaveCount(1);
 });
 
@@ -35,8 +33,8 @@ test('of 5,000 warnings only those in view are drawn, and the last can be reache
 }) => {
   await openApp('/customers/import');
   await pick(page, ['name', ...Array(5000).fill('Corner Shop')]);
-  await button(page, 'Preview').click();
-  await button(page, 'Import 5,000 customers').click();
+  await exactButton(page, 'Preview').click();
+  await exactButton(page, 'Import 5,000 customers').click();
   await expect(page.getByText('5,000 imported, 0 skipped')).toBeVisible();
 
   await page.getByTestId('remark').first().hover();

@@ -1,11 +1,10 @@
 import { MINUTE, SECOND } from '@field-team-tracker/core/time';
 import type { Page } from '@playwright/test';
-import { expect, minutesAgo, north, stay, test, walk } from './support';
+import { button, expect, minutesAgo, north, stay, test, walk } from './support';
 import type { TestCompany } from './support/company';
 
 const POLL = 15 * SECOND;
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const card = (page: Page, name: string) => page.getByTestId('person').filter({ hasText: name });
 
 /** Someone who started an hour ago and was last heard from, at rest, this many minutes ago. */

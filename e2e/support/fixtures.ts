@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { resolve } from 'node:path';
-import { startServer } from '../../scripts/lib/start-server.js';
+import { FROM_SOURCE, startServer } from '../../scripts/lib/start-server.js';
 import { createCompany, type CompanyOptions, type TestCompany } from './company';
 import { watchForFaults } from './guard';
 import { signIn } from './sign-in';
@@ -25,15 +25,12 @@ export const test = base.extend<Fixtures, ServerFixtures>({
 
   serverUrl: [
     async ({ serverSettings }, use) => {
-      const server = await startServer(
-        [process.execPath, '--import=tsx', 'apps/server/src/cli/main.ts', 'serve'],
-        {
-          APP_DIR: resolve(process.env.APP_DIR ?? 'dist/app'),
-          DATA_DIR: ':memory:',
-          RATE_LIMIT_SCALE: '1000',
-          ...serverSettings,
-        },
-      );
+      const server = await startServer([...FROM_SOURCE, 'serve'], {
+        APP_DIR: resolve(process.env.APP_DIR ?? 'dist/app'),
+        DATA_DIR: ':memory:',
+        RATE_LIMIT_SCALE: '1000',
+        ...serverSettings,
+      });
       await use(server.url);
       await server.stop();
     },

@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
+export { button, exactButton } from './buttons';
 export { test } from './fixtures';
-export { minutesAgo, zoneAtHour } from './time';
+export { minutesAgo } from './time';
 export { north, stay, walk } from './tracks';
 export { signIn } from './sign-in';

@@ -7,17 +7,19 @@
  *   await openApp('/', company);
  *   expect(await screen.findByText('Asha Rao')).toBeVisible();
  */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCompany } from '../../../e2e/support/company';
-import { serverUrl } from './app';
+import { currentPath, serverUrl } from './app';
 
 export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-export { minutesAgo, zoneAtHour } from '../../../e2e/support/time';
+export { minutesAgo } from '../../../e2e/support/time';
 export { north, stay, walk } from '../../../e2e/support/tracks';
 export { currentPath, killApp, openApp, serverUrl, startApp } from './app';
 export { network } from './network';
 
 export const newCompany = (options = {}) => createCompany(serverUrl, options);
+
+export const untilAt = (path) => waitFor(() => expect(currentPath()).toBe(path));
 
 /** Does not wait for the handler, which may itself be waiting on a dialog. */
 export async function press(name) {

@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
-import { startServer } from '../../../scripts/lib/start-server.js';
+import { FROM_SOURCE, startServer } from '../../../scripts/lib/start-server.js';
 
 /** One real server, on an in-memory database, for every test. Each test makes its own company. */
 export default async function start() {
   globalThis.testServer = await startServer(
-    [process.execPath, '--import=tsx', 'apps/server/src/cli/main.ts', 'serve'],
+    [...FROM_SOURCE, 'serve'],
     { DATA_DIR: ':memory:', RATE_LIMIT_SCALE: '1000' },
     fileURLToPath(new URL('../../..', import.meta.url)),
   );

@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { DAY, HOUR } from '@field-team-tracker/core/time';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { sweep } from '../src/features/account/sweep';
 import { MONDAY, TUESDAY, at, callerOf, openServer, ping, setNow, useServer } from './support';
+import { useFolder } from './support/folders';
 import { newMember } from './support/members';
 
-const folder = mkdtempSync(join(tmpdir(), 'field-team-alerts-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = useFolder();
 const server = useServer({ DATA_DIR: folder });
 
 /** A company that hired these people last Friday. */

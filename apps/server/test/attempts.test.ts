@@ -1,14 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { SECOND } from '@field-team-tracker/core/time';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { makeResetLink } from '../src/cli/reset-link';
 import { PASSWORD, callerOf, onPostgres, openServer, setNow, useServer } from './support';
+import { useFolder } from './support/folders';
 import { newEmail, newSession } from './support/members';
 
-const folder = mkdtempSync(join(tmpdir(), 'field-team-attempts-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = useFolder();
 // Half of each limit: 5 for an email, 50 for an address.
 const server = useServer({ RATE_LIMIT_SCALE: '0.5', TRUST_PROXY: 'true', DATA_DIR: folder });
 

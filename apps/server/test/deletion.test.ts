@@ -1,21 +1,20 @@
-import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY } from '@field-team-tracker/core/time';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../src/db/sqlite';
 import { findSession } from '../src/features/account/sessions';
 import { sweep } from '../src/features/account/sweep';
 import { closeCompany, companyEraser } from '../src/features/company/deletion';
 import { eraseStep } from '../src/features/company/deletion-steps';
 import { MONDAY, PASSWORD, TUESDAY, at, onPostgres, openServer, track, useServer } from './support';
+import { useFolder } from './support/folders';
 import { keyOfCompany, makeHistory, rowsOfCompany } from './support/history';
 import { isSignedIn, newEmail, newMember, signIn } from './support/members';
 
-const folder = mkdtempSync(join(tmpdir(), 'field-team-deletion-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = useFolder();
 const server = useServer({ DATA_DIR: folder });
 
 async function busyCompany(word) {

@@ -1,5 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { HOUR } from '@field-team-tracker/core/time';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -7,17 +5,15 @@ import { makeResetLink } from '../src/cli/reset-link';
 import { readConfig } from '../src/config';
 import { PASSWORD, callerOf, emptyDatabase, openServer, setNow, useServer } from './support';
 import { newCompany } from './support/company';
+import { useFolder } from './support/folders';
 import { openMailbox } from './support/mailbox';
 import { isSignedIn, newEmail, signIn } from './support/members';
 
 const PUBLIC_URL = 'https://team.example.com';
 const NEW_PASSWORD = 'another long password';
-const folder = mkdtempSync(join(tmpdir(), 'field-team-reset-'));
+const folder = useFolder();
 const mailbox = await openMailbox();
-afterAll(async () => {
-  await mailbox.close();
-  rmSync(folder, { recursive: true });
-});
+afterAll(() => mailbox.close());
 const server = useServer({ SMTP_URL: `smtp://${mailbox.host}`, PUBLIC_URL, DATA_DIR: folder });
 
 const tokenIn = (text) => /\/app\/reset-password\?token=([\w-]+)/.exec(text)[1];

@@ -1,11 +1,9 @@
 import { DAY, HOUR, MINUTE, toIso } from '@field-team-tracker/core/time';
 import { describe, expect, test } from 'vitest';
 import { MONDAY, TUESDAY, at, ping, setNow, track, useServer } from './support';
+import { storedPings, workDay } from './support/days';
 
 const server = useServer();
-const workDay = async (employee, date = MONDAY) => (await employee.day(date)).workDay;
-const storedPings = (employee, date = MONDAY) =>
-  employee.owner.all(`/work-days/${employee.id}_${date}/pings`);
 
 describe('a day that nobody ends', () => {
   const allNight = track(at('09:00'), 300, 280, (index) => index * 100);

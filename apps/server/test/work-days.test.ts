@@ -1,11 +1,9 @@
 import { HOUR, toIso } from '@field-team-tracker/core/time';
 import { describe, expect, test } from 'vitest';
 import { MONDAY, TUESDAY, at, ping, setNow, track, useServer } from './support';
+import { storedPings, workDay } from './support/days';
 
 const server = useServer();
-const workDay = async (employee, date = MONDAY) => (await employee.day(date)).workDay;
-const storedPings = (employee, date = MONDAY) =>
-  employee.owner.all(`/work-days/${employee.id}_${date}/pings`);
 
 describe('starts and ends', () => {
   test('a day starts only with consent', async () => {

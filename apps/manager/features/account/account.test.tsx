@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { randomUUID } from 'node:crypto';
-import { currentPath, fill, network, newCompany, openApp, press, screen, serverUrl, waitFor } from '@/test';
+import { fill, network, newCompany, openApp, press, screen, serverUrl, untilAt, waitFor } from '@/test';
 import { addManager } from '../../../../e2e/support/manager';
 
-const untilAt = (path) => waitFor(() => expect(currentPath()).toBe(path));
 const errorOf = (label) => screen.getByLabelText(label).props.accessibilityHint;
 
 async function expectDeviceWiped() {

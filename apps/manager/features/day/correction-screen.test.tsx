@@ -1,14 +1,6 @@
 import { addDays, instantAt, toIso } from '@field-team-tracker/core/time';
-import { picker } from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns/parseISO';
-import { Platform } from 'react-native';
-import { act, fill, fireEvent, network, newCompany, openApp, press, screen } from '@/test';
-
-async function pick(label, value) {
-  fireEvent.press(await screen.findByLabelText(label));
-  act(() => picker.onChange({ type: 'set' }, parseISO(value.includes(':') ? `2001-01-10T${value}` : value)));
-  if (Platform.OS === 'ios') await press('Done');
-}
+import { fill, network, newCompany, openApp, press, screen } from '@/test';
+import { pick } from '@/test/pick';
 
 /** Opens the form on a night shift from 22:00:30 that was ended at 23:00. */
 async function openNightShift() {

@@ -5,8 +5,9 @@ import { HOUR } from '@field-team-tracker/core/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../../src/db/sqlite';
 import { callerOf, emptyDatabase, onPostgres, openServer, place } from '../support';
+import { scratchFolder } from '../support/folders';
 import { findPostgres } from '../support/postgres';
-import { companyOfOne, run, scratchFolder } from './program';
+import { companyOfOne, run } from './program';
 
 const PATH = [findPostgres(), process.env.PATH].join(delimiter);
 

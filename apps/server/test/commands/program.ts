@@ -1,17 +1,12 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { FROM_SOURCE } from '../../../../scripts/lib/start-server.js';
 import { registerCompany } from '../../src/simulator/office';
 import { PASSWORD } from '../support';
 
-export const PROGRAM = [process.execPath, '--import=tsx', 'apps/server/src/cli/main.ts'];
-
 /** Runs the real command to its end. */
 export function run(args, settings = {}) {
-  const [node, ...program] = PROGRAM;
+  const [node, ...program] = FROM_SOURCE;
   return new Promise((resolve) => {
     execFile(
       node,
@@ -20,12 +15,6 @@ export function run(args, settings = {}) {
       (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   });
-}
-
-export function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'field-team-command-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  return folder;
 }
 
 export async function companyOfOne(url, timeZone = 'Europe/London') {

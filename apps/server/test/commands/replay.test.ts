@@ -4,8 +4,9 @@ import { MINUTE, SECOND, localDate, toIso } from '@field-team-tracker/core/time'
 import { beforeAll, expect, test } from 'vitest';
 import { pairPhone } from '../../src/simulator/phone';
 import { place, useServer } from '../support';
+import { scratchFolder } from '../support/folders';
 import { freePort } from '../support/postgres';
-import { companyOfOne, run, scratchFolder } from './program';
+import { companyOfOne, run } from './program';
 
 const SAMPLE = 'examples/sample-day.csv';
 const RECORDED_AT = Date.parse('2020-02-02T10:00:00Z');

@@ -1,13 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../../../../scripts/lib/start-server.js';
+import { FROM_SOURCE, startServer } from '../../../../scripts/lib/start-server.js';
 import { officeOf } from '../../src/simulator/office';
 import { emptyDatabase } from '../support';
-import { PROGRAM, companyOfOne, run, scratchFolder } from './program';
+import { scratchFolder } from '../support/folders';
+import { companyOfOne, run } from './program';
 
 async function serve(settings) {
-  const server = await startServer([...PROGRAM, 'serve'], settings);
+  const server = await startServer([...FROM_SOURCE, 'serve'], settings);
   onTestFinished(server.stop);
   return server;
 }

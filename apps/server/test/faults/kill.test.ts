@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { scratchFolder } from '../commands/program';
 import { emptyDatabase } from '../support';
+import { scratchFolder } from '../support/folders';
 import { clientOf, useProgram } from './processes';
 import { newWorkload } from './workload';
 

@@ -6,8 +6,8 @@ import { Worker } from 'node:worker_threads';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/db/open';
 import { sqliteFileIn } from '../../src/db/sqlite';
-import { scratchFolder } from '../commands/program';
 import { emptyDatabase, onPostgres, openServer } from '../support';
+import { scratchFolder } from '../support/folders';
 import { clientOf, useProgram } from './processes';
 import { expectWholeDay, hireWorkers, zigzag } from './workload';
 

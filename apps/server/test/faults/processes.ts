@@ -1,11 +1,9 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { rmSync } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { bundleServer } from '../../../../scripts/lib/build.js';
 import { inRoot } from '../../../../scripts/lib/run.js';
+import { spawnServer } from '../../../../scripts/lib/start-server.js';
 import { callerOf } from '../support';
 import { newCompany } from '../support/company';
 
@@ -16,21 +14,10 @@ export function useProgram() {
   afterAll(() => rmSync(bundle, { force: true }));
 
   return async function launch(settings, wrapper = []) {
-    const [program, ...args] = [...wrapper, process.execPath, bundle, 'serve'];
-    const env = { PATH: process.env.PATH, PORT: '0', LATE_DATA_DAYS: '4000', ...settings };
-    const child = spawn(program, args, { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    const exited = once(child, 'exit').then(([code, signal]) => signal ?? code);
-    const stop = (signal) => (child.kill(signal), exited);
+    const command = [...wrapper, process.execPath, bundle, 'serve'];
+    const { listening, pid, stop } = spawnServer(command, { LATE_DATA_DAYS: '4000', ...settings });
     onTestFinished(() => stop('SIGKILL'));
-
-    const url = await new Promise((resolve, reject) => {
-      createInterface(child.stdout).on('line', (line) => {
-        const [, address] = /(http:\S+)\/app\/$/.exec(line) ?? [];
-        if (address) resolve(address);
-      });
-      exited.then((code) => reject(new Error(`The server stopped with ${code}.`)));
-    });
-    return { url, pid: child.pid, stop };
+    return { url: await listening, pid, stop };
   };
 }
 

@@ -5,8 +5,8 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { SetupError } from '../../src/config';
-import { scratchFolder } from '../commands/program';
 import { onPostgres, openServer } from '../support';
+import { scratchFolder } from '../support/folders';
 
 async function serverWith(settings) {
   const app = await openServer({ DATA_DIR: ':memory:', ...settings });

@@ -8,8 +8,8 @@ import { MIGRATIONS } from '../../src/db/migrate';
 import { postgresDialect } from '../../src/db/postgres';
 import { sqliteFileIn } from '../../src/db/sqlite';
 import { VERSION } from '../../src/version';
-import { scratchFolder } from '../commands/program';
 import { callerOf, emptyDatabase, onPostgres, openServer, setNow } from '../support';
+import { scratchFolder } from '../support/folders';
 
 const RELEASES = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name));
 const read = (release, file) => readFileSync(join(import.meta.dirname, release, file), 'utf8');
