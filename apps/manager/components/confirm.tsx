@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
+import { createStore, useStore } from '@/api/store';
 import { ConfirmDialog, type Question } from './confirm-dialog';
 
 interface OpenQuestion {
@@ -7,28 +7,17 @@ interface OpenQuestion {
   answer: (confirmed: boolean) => void;
 }
 
-let open: OpenQuestion | null = null;
-const listeners = new Set<() => void>();
-
-function setOpen(next: OpenQuestion | null) {
-  open = next;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+const open = createStore<OpenQuestion | null>(null);
 
 /** Asks a yes-or-no question. It stands in for `Alert.alert`, which does nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {
-  open?.answer(false);
+  open.get()?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
-      setOpen(null);
+      open.set(null);
       resolve(confirmed);
     };
-    setOpen({ question, answer });
+    open.set({ question, answer });
   });
 }
 
@@ -40,7 +29,7 @@ export async function dialogGone() {
 }
 
 export function ConfirmHost() {
-  const current = useSyncExternalStore(subscribe, () => open);
+  const current = useStore(open);
   if (!current) return null;
   return (
     <ConfirmDialog
