@@ -2,7 +2,8 @@ import axe from 'axe-core';
 import { HISTORY_DAYS, createDemoCompany } from '../apps/server/src/simulator/demo';
 import { expect, signIn, test } from './support';
 import { addManager } from './support/manager';
-import { routes, signedInScreens, signedOutScreens, tour } from './support/screens';
+import { routes, signedInScreens, signedOutScreens } from './support/screens';
+import { tour } from './support/tour';
 
 test.use({
   serverSettings: { LATE_DATA_DAYS: String(HISTORY_DAYS + 1) },
