@@ -2,7 +2,18 @@ import { isRunningInExpoGo } from 'expo';
 import { tray } from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { collectAlerts, emitAlert } from '@/platform/push';
-import { act, currentPath, fireEvent, minutesAgo, newCompany, openApp, press, screen, waitFor } from '@/test';
+import {
+  act,
+  currentPath,
+  fireEvent,
+  minutesAgo,
+  network,
+  newCompany,
+  openApp,
+  press,
+  screen,
+  waitFor,
+} from '@/test';
 import { pick } from '@/test/pick';
 
 // The presets pose as Expo Go.
@@ -100,6 +111,27 @@ describe('an alert', () => {
       password: company.password,
     });
     expect(member.pushTokens).toEqual([]);
+  });
+
+  test('whose answer was lost is shown at the next round, once', async () => {
+    tray.status = 'granted';
+    const company = await newCompany();
+    await (await company.hire('Asha Rao')).startDay(minutesAgo(20));
+    await openApp('/more', company);
+    network.intercept(async (request, pass) => {
+      const response = await pass();
+      if (request.url === '/alerts/collect') throw network.noAnswer(request);
+      return response;
+    });
+    await act(collectAlerts);
+    expect(tray.shown).toEqual([]);
+    network.intercept(null);
+    await network.goOffline();
+    await network.goOnline();
+    await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+    await act(collectAlerts);
+    await act(collectAlerts);
+    await waitFor(() => expect(tray.shown).toHaveLength(1));
   });
 
   test('that started the app opens its screen', async () => {

@@ -14,6 +14,8 @@ let stopCollecting: (() => void) | undefined;
 let pushToken: string | undefined;
 /** The session that the server has `pushToken` for. It drops the token when that session ends. */
 let registeredSession: string | undefined;
+/** Asked for again under the same id, the alerts of a lost answer are given again. */
+const unanswered: string[] = [];
 
 /** Delivers an alert as if it had come from the server. */
 export const emitAlert = (alert: Alert) => handlers.forEach((handler) => handler(alert));
@@ -23,15 +25,18 @@ export async function collectAlerts() {
   const session = currentSession()?.token;
   const isListening = () => handlers.size > 0 && session === currentSession()?.token;
   if (!session || !isListening() || !onlineManager.isOnline()) return;
+  const collectionId = unanswered.pop() ?? randomUUID();
   try {
     if (registeredSession !== session) {
       await http.put('/account/push-token', { pushToken: await localChannel.getToken() });
       registeredSession = session;
     }
-    const { items } = collectedAlertsSchema.parse((await http.post('/alerts/collect', {})).data);
-    if (isListening()) items.forEach(emitAlert);
+    const { data } = await http.post('/alerts/collect', {}, { params: { collectionId } });
+    if (isListening()) collectedAlertsSchema.parse(data).items.forEach(emitAlert);
+    else unanswered.push(collectionId);
   } catch {
     // The offline banner reports a lost server, and the next round tries again.
+    unanswered.push(collectionId);
   }
 }
 

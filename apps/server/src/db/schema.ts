@@ -168,7 +168,7 @@ export interface Tables {
   /** The result of each import that had an `importId`. */
   imports: Owned & { kind: string; importId: string; result: Json; createdAt: number };
   /** `subject` names what an alert was about, so that each member gets it once. */
-  alerts: Owned & { memberKey: number; subject: string; createdAt: number };
+  alerts: Owned & { memberKey: number; subject: string; collectionId: string | null; createdAt: number };
 }
 
 export type Database = Kysely<Tables>;

@@ -18,6 +18,7 @@ const NAMED_KINDS = {
   employeeIds: 'employees',
   customerId: 'customers',
   visitId: 'visits',
+  collectionId: null,
   importId: null,
   placeId: null,
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clientIdSchema } from './fields';
 
 export const alertSchema = z.object({
   id: z.string(),
@@ -13,5 +14,8 @@ export const alertSchema = z.object({
   noteId: z.string().nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+/** A caller that got no answer sends the same `collectionId` again, and loses none of its alerts. */
+export const collectionQuerySchema = z.object({ collectionId: clientIdSchema.optional() });
 
 export const collectedAlertsSchema = z.object({ items: z.array(alertSchema) });

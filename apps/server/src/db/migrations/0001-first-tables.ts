@@ -130,7 +130,7 @@ function definitions(postgres: boolean): string {
     );
 
     create table alerts (
-      ${owned}, "memberKey" bigint not null, subject text not null, "createdAt" bigint not null,
+      ${owned}, "memberKey" bigint not null, subject text not null, "collectionId" text, "createdAt" bigint not null,
       primary key ("companyKey", "memberKey", subject), ${link('memberKey', 'members')} on delete cascade
     ) ${compact}`;
 }

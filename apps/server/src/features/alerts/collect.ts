@@ -59,16 +59,32 @@ function toAlert(event: AlertEvent, now: number): Alert {
   return { id: randomUUID(), kind, title, body, createdAt: toIso(now), employeeId, date, customerId, noteId };
 }
 
+/** What was given in an answer that got lost is news again. Nearly always there is none, and nothing is written. */
+async function takeBack({ db, memberKey }: MemberCaller, collectionId: string): Promise<void> {
+  const given = db.select('alerts').select('subject').where('memberKey', '=', memberKey);
+  if (!(await given.where('collectionId', '=', collectionId).limit(1).executeTakeFirst())) return;
+  await db
+    .delete('alerts')
+    .where('memberKey', '=', memberKey)
+    .where('collectionId', '=', collectionId)
+    .execute();
+}
+
 /** Nothing is queued: an alert that quiet hours hold back is given afterwards only if it is still true. */
-export async function collectAlerts(caller: MemberCaller, now: number): Promise<Alert[]> {
+export async function collectAlerts(
+  caller: MemberCaller,
+  now: number,
+  collectionId: string | null = null,
+): Promise<Alert[]> {
   const { memberKey } = caller;
+  if (collectionId) await takeBack(caller, collectionId);
   const news = await notYetGiven(caller.db, memberKey, await wantedEvents(caller, now));
   if (news.length === 0) return [];
 
   const claimed = await asMember(caller, async (db) => {
     // The member's other phone may have just taken some.
     const events = await notYetGiven(db, memberKey, news);
-    const rows = events.map(({ subject }) => ({ memberKey, subject, createdAt: now }));
+    const rows = events.map(({ subject }) => ({ memberKey, subject, collectionId, createdAt: now }));
     await db.insertMany('alerts', rows);
     return events;
   });

@@ -102,6 +102,6 @@ CREATE TABLE imports (
       primary key ("companyKey", kind, "importId")
     );
 CREATE TABLE alerts (
-      "companyKey" bigint not null references companies (key), "memberKey" bigint not null, subject text not null, "createdAt" bigint not null,
+      "companyKey" bigint not null references companies (key), "memberKey" bigint not null, subject text not null, "collectionId" text, "createdAt" bigint not null,
       primary key ("companyKey", "memberKey", subject), foreign key ("companyKey", "memberKey") references "members" ("companyKey", key) on delete cascade
     ) without rowid;
