@@ -1,7 +1,6 @@
 import type { z } from 'zod';
-import { phoneSchema, type ImportField } from '../contract';
+import type { ImportField } from '../contract';
 import { readDegrees } from '../coordinates';
-import { toE164 } from '../phone';
 import { CellProblem, quoted } from './errors';
 import type { SheetRow } from './sheet';
 
@@ -16,6 +15,12 @@ const FIELD_LABELS: Record<ImportField, string> = {
   lng: 'Longitude',
   code: 'Code',
 };
+
+// What Excel, Google Sheets and LibreOffice save for a formula that failed.
+const FORMULA_ERROR = /^(#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|N\/A)|Err:\d{3})$/;
+const FAILED_FORMULA = new CellProblem(
+  'The spreadsheet saved an error in place of the value. Mend the cell.',
+);
 
 type CellRule<Value> = (text: string) => Value | CellProblem;
 
@@ -34,10 +39,14 @@ export class RowReader {
 
   required<Value>(field: ImportField, rule: CellRule<Value>): Value | null {
     const text = this.source.cell(field);
-    const value = text ? rule(text) : new CellProblem('');
-    if (!(value instanceof CellProblem)) return value;
     const label = FIELD_LABELS[field];
-    this.problems.push(text ? `${label} ${quoted(text)}: ${value.reason}` : `${label} is missing.`);
+    if (!text) {
+      this.problems.push(`${label} is missing.`);
+      return null;
+    }
+    const value = FORMULA_ERROR.test(text) ? FAILED_FORMULA : rule(text);
+    if (!(value instanceof CellProblem)) return value;
+    this.problems.push(`${label} ${quoted(text)}: ${value.reason}`);
     return null;
   }
 
@@ -49,13 +58,6 @@ export class RowReader {
     return this.source.cell(field) !== '';
   }
 }
-
-export const phoneRule = (reader: RowReader, country?: string) => (text: string) => {
-  const reading = toE164(text, country);
-  if (!reading.ok) return new CellProblem(reading.reason);
-  if (reading.extension) reader.warnings.push(`The phone's extension ${reading.extension} is left out.`);
-  return bySchema(phoneSchema, reading.phone);
-};
 
 export const degreesRule = (schema: z.ZodType<number>, compass: 'NS' | 'EW') => (text: string) => {
   const degrees = readDegrees(text, compass);

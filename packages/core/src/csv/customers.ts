@@ -1,10 +1,11 @@
 import { customerFieldsSchema, latitudeSchema, longitudeSchema, type Tag } from '../contract';
 import { foldCode, foldText } from '../text';
-import { bySchema, degreesRule, phoneRule, type RowReader } from './cells';
+import { bySchema, degreesRule, type RowReader } from './cells';
 import { countryCodeOf } from './countries';
 import { dateReader } from './dates';
 import { draftRows, review, type Draft } from './draft';
 import { quoted } from './errors';
+import { phoneReader } from './phones';
 import { readSheet, type ImportOptions } from './sheet';
 
 export type CustomerValues = {
@@ -37,11 +38,12 @@ export function readCustomers(
 ): Draft<CustomerValues> {
   const sheet = readSheet('customers', bytes, chosen);
   const readDate = dateReader(sheet.rows.filter((row) => !row.problem).map((row) => row.cell('follow_up')));
+  const readPhone = phoneReader(sheet.rows, (row) => countryCodeOf(row.country) ?? country);
 
   return draftRows(sheet, (reader) => {
     const name = reader.required('name', (text) => bySchema(fields.name, text));
     const rest = {
-      phone: reader.optional('phone', phoneRule(reader, countryCodeOf(reader.source.country) ?? country)),
+      phone: reader.optional('phone', readPhone(reader)),
       address: reader.optional('address', (text) => bySchema(fields.address, text)),
       tag: reader.optional('tag', (text) => bySchema(fields.tag, text.toLowerCase())) ?? 'lead',
       assignee_code: reader.optional('assignee_code', (text) => text),

@@ -1,9 +1,10 @@
 import { employeeFieldsSchema, type EmployeeFields } from '../contract';
 import { DIGITS_DROPPED } from '../phone';
 import { foldCode } from '../text';
-import { bySchema, phoneRule } from './cells';
+import { bySchema } from './cells';
 import { draftRows, review, type Draft } from './draft';
 import { CellProblem, quoted } from './errors';
+import { phoneReader } from './phones';
 import { readSheet, type ImportOptions } from './sheet';
 
 const fields = employeeFieldsSchema.shape;
@@ -15,9 +16,12 @@ export function readEmployees(
   bytes: Uint8Array,
   { country, chosen }: ImportOptions = {},
 ): Draft<EmployeeFields> {
-  return draftRows(readSheet('employees', bytes, chosen), (reader) => {
+  const sheet = readSheet('employees', bytes, chosen);
+  const readPhone = phoneReader(sheet.rows, () => country);
+
+  return draftRows(sheet, (reader) => {
     const name = reader.required('name', (text) => bySchema(fields.name, text));
-    const phone = reader.required('phone', phoneRule(reader, country));
+    const phone = reader.required('phone', readPhone(reader));
     const code = reader.required('code', readCode);
     return name && phone && code ? { name, phone, code } : null;
   });

@@ -41,6 +41,32 @@ describe('dates', () => {
   });
 });
 
+describe('digits that are both a national number and a foreign one', () => {
+  const inIndia = (...phones) =>
+    customersIn(['name,phone', ...phones.map((phone) => `A,${phone}`)].join('\n'), { country: 'IN' });
+
+  test('are national among national numbers', () => {
+    const { values } = inIndia('6591234567', '919876543210', '+971501234567');
+    expect(values.map(({ phone }) => phone)).toEqual(['+916591234567', '+919876543210', '+971501234567']);
+  });
+
+  test('are skipped when another foreign number has lost its +', () => {
+    const { values, skipped } = inIndia('6591234567', '9876543210', '971501234567', '65912 34567');
+    expect(skipped).toEqual([{ row: 2, reason: expect.stringMatching(/\+916591234567 or \+6591234567/) }]);
+    expect(values.map(({ phone }) => phone)).toEqual(['+919876543210', '+971501234567', '+916591234567']);
+  });
+});
+
+test.each(['#REF!,', '#N/A,', 'Shop,#VALUE!', 'Shop,Err:509'])(
+  'a failed formula in %s skips its row',
+  (row) => {
+    expect(customersIn(`name,address\n${row}\n#1 Shop,#12`)).toMatchObject({
+      skipped: [{ row: 2, reason: expect.stringMatching(/saved an error/) }],
+      values: [{ name: '#1 Shop', address: '#12' }],
+    });
+  },
+);
+
 describe('customers', () => {
   test.each([
     ['53,8;-1,55', 53.8, -1.55],

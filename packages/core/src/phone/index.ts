@@ -1,5 +1,6 @@
 // The full metadata: with the smaller sets, a number that lost its + often passes as a national one.
 import {
+  getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
@@ -13,10 +14,13 @@ export type PhoneReading = { ok: true; phone: string; extension?: string } | { o
 export const DIGITS_DROPPED =
   "The spreadsheet's number format dropped digits. Format the column as Text and type them again.";
 
+const SUBTRACTED =
+  'The spreadsheet took the dashes for minus signs. Format the column as Text and type it again.';
+
 const EXPONENT_FORM = /^\+?\d([.,]\d+)?e\+?\d+$/i;
 const EXIT_CODE = /^(00|011)/;
 // Fewer digits than this are more often a mistyped national number than a foreign one.
-const FOREIGN_DIGITS = 11;
+export const FOREIGN_DIGITS = 11;
 
 const parse = (text: string, defaultCountry?: CountryCode) =>
   parsePhoneNumberFromString(text, { defaultCountry, extract: false });
@@ -25,6 +29,11 @@ const accept = ({ number, ext }: PhoneNumber): PhoneReading =>
   ext ? { ok: true, phone: number, extension: ext } : { ok: true, phone: number };
 
 const refuse = (reason: string): PhoneReading => ({ ok: false, reason });
+
+export const eitherNumber = (national: string, foreign: string) =>
+  `This could be ${national} or ${foreign}. Write it with its +.`;
+
+const known = (country?: string | null) => (country && isSupportedCountry(country) ? country : undefined);
 
 /** Drops what contact apps and spreadsheets add: direction marks, "tel:", a ".0". */
 const tidy = (typed: string) =>
@@ -48,6 +57,15 @@ function readAsInternational(text: string, national: PhoneNumber | undefined) {
   return number?.isValid() ? number : undefined;
 }
 
+/** The number of another country that bare digits would be, had a spreadsheet taken their + off. */
+export function readAsForeign(typed: string, country?: string | null): string | undefined {
+  const text = tidy(typed);
+  const home = known(country);
+  if (!/^[1-9]\d+$/.test(text) || (home && text.startsWith(getCountryCallingCode(home)))) return undefined;
+  const number = parse(`+${text}`);
+  return number?.isValid() ? number.number : undefined;
+}
+
 /** Ranges newer than the metadata are in use too, so the country's usual length is enough. */
 const isPlausible = (number: PhoneNumber, country: CountryCode) =>
   (!number.nationalNumber.startsWith('0') &&
@@ -59,21 +77,25 @@ export function toE164(typed: string, country?: string | null): PhoneReading {
   const text = tidy(typed);
   if (!text) return refuse('Enter a phone number.');
   if (EXPONENT_FORM.test(text)) return refuse(DIGITS_DROPPED);
+  if (/^-\d+$/.test(text)) return refuse(SUBTRACTED);
   if (text.startsWith('+')) {
     const number = parse(text);
     return number?.isPossible() ? accept(number) : refuse('Check the country code and the number of digits.');
   }
 
-  const home = country && isSupportedCountry(country) ? country : undefined;
+  const home = known(country);
   const national = home && parse(text, home);
   const international = readAsInternational(text, national);
   if (international && national?.isValid()) {
     if (/^0(?!0)/.test(text) || national.getType()?.includes('MOBILE')) return accept(national);
     if (international.countryCallingCode === national.countryCallingCode) return accept(international);
-    return refuse(`This could be ${national.number} or ${international.number}. Write it with its +.`);
+    return refuse(eitherNumber(national.number, international.number));
   }
   if (international) return accept(international);
-  if (home && national && isPlausible(national, home)) return accept(national);
+  if (home && national && isPlausible(national, home)) {
+    const foreign = !national.isValid() && readAsForeign(text, home);
+    return foreign ? refuse(eitherNumber(national.number, foreign)) : accept(national);
+  }
   return refuse(
     home
       ? `This is not a phone number in ${home}. Check the digits, or start with + and the country code.`

@@ -40,6 +40,8 @@ test.each([
   ['call 020 7946 0018', 'GB', /not a phone number/],
   ['020 7946 0018 / 020 7946 0019', 'GB', /not a phone number/],
   ['020 7946 0018', undefined, /country code/],
+  ['4791234567', 'US', /\+14791234567 or \+4791234567/],
+  ['-3012345', 'DE', /minus signs/],
   ['+44 20', 'GB', /number of digits/],
   ['33123456789', 'DE', /\+4933123456789 or \+33123456789/],
 ])('refuses %s in %s', (typed, country, reason) => {
