@@ -1,6 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 import { signOut } from '@/api';
-import { act, minutesAgo, network, newCompany, openApp, press, screen, waitFor } from '@/test';
+import { act, minutesAgo, network, newCompany, openApp, press, screen, waitFor, within } from '@/test';
 
 const mockDisk = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -38,12 +38,13 @@ async function openReport() {
     return response;
   });
   await openApp('/reports', company);
-  await screen.findByRole('button', { name: /^Zoë Müller, .*End open/ });
-  return { company, asOf };
+  const row = within(await screen.findByRole('button', { name: /^Zoë Müller, / }));
+  expect(row.getByLabelText('End open')).toBeVisible();
+  return { company, asOf, row };
 }
 
 test('shares the server’s bytes, byte-order mark included, as of the moment on screen', async () => {
-  const { company, asOf } = await openReport();
+  const { company, asOf, row } = await openReport();
   await press('Export CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
 
@@ -53,9 +54,8 @@ test('shares the server’s bytes, byte-order mark included, as of the moment on
   const bytes = mockDisk.get(uri);
   expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   const [name, , , start, , hours] = new TextDecoder().decode(bytes).split('\r\n')[1].split(',');
-  expect(
-    screen.getByRole('button', { name: new RegExp(`^${name}, .*Start ${start}, .*Hours ${hours},`) }),
-  ).toBeVisible();
+  for (const label of [new RegExp(`^${name}, `), `Start ${start}`, `Hours ${hours}`])
+    expect(row.getByLabelText(label)).toBeVisible();
   expect(network.requests.find(({ path }) => path.endsWith('.csv')).params.asOf).toBe(asOf);
 });
 
