@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { createRequire } from 'node:module';
 import type * as Navigation from '../../apps/manager/navigation/routes';
 import { exactButton } from './buttons';
-import type { State, Visit } from './tour';
+import { pathOf, type State, type Visit } from './tour';
 
 // To Node, the app is a CommonJS package.
 export const { routes } = createRequire(import.meta.url)(

@@ -7,7 +7,7 @@ export interface Visit {
   states?: Record<string, State>;
 }
 
-function pathOf(href: unknown) {
+export function pathOf(href: unknown) {
   const { pathname, params } = href as { pathname: string; params: Record<string, string> };
   const path = pathname.replace(/\[(\w+)\]/g, (_, name: string) => params[name] ?? '');
   const query = Object.entries(params).filter(([name]) => !pathname.includes(`[${name}]`));
