@@ -33,4 +33,4 @@ export { forgetSession, signIn, signOut } from './session';
 export { useOnlineAction } from './use-online-action';
 export { useEmployees, usePagedRead, useRead, useServerInfo, type ReadResult } from './use-read';
 export { useCompany, useMember, useSession, useSessionStatus, useToday } from './use-session';
-export { showFailure, showFormError, showSaved, useSubmit } from './use-submit';
+export { showFailure, showSaved, useSubmit } from './use-submit';

@@ -6,7 +6,7 @@ import type { SavedEdit } from './edits/save-edit';
 import { ApiError, messageOf } from './errors';
 
 /** Puts each of the server's messages beside its field, and one that has no field here on the form's root. */
-export function showFormError<Values extends FieldValues, Output>(
+function showFormError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
 ) {

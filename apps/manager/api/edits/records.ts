@@ -53,7 +53,7 @@ export function customerAfter(id: string, edits: Edit[], known = findCached<Cust
   return { ...after, assigneeName: assignee?.name ?? null };
 }
 
-export const memberAfter = (member: Member, edits: Edit[]) =>
+const memberAfter = (member: Member, edits: Edit[]) =>
   edits.reduce<Member>(
     (before, { kind, body }) =>
       kind === 'changeAccount'
@@ -62,7 +62,7 @@ export const memberAfter = (member: Member, edits: Edit[]) =>
     member,
   );
 
-export const companyAfter = (company: Company, edits: Edit[]) =>
+const companyAfter = (company: Company, edits: Edit[]) =>
   edits.reduce<Company>(
     (before, { kind, body }) => (kind === 'changeCompany' ? { ...before, ...body } : before),
     company,

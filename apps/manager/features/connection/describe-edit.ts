@@ -1,9 +1,8 @@
 import type { Employee } from '@field-team-tracker/core/contract';
-import { format } from 'date-fns/format';
-import { setDay } from 'date-fns/setDay';
 import type { Edit } from '@/api';
 import { t } from '@/i18n';
 import { connection } from '@/i18n/en/connection';
+import { weekdayLabel } from '@/i18n/dates';
 import { describeMoment } from './moment';
 
 type FieldName = keyof typeof connection.fields;
@@ -28,7 +27,7 @@ function describeValue(name: FieldName, value: unknown, around: Surroundings): s
   if (Array.isArray(value)) {
     return value.map((item) => describeValue(name, item, around)).join(', ') || t('connection.values.none');
   }
-  if (name === 'workingDays') return format(setDay(0, Number(value)), 'EEE');
+  if (name === 'workingDays') return weekdayLabel(Number(value));
   if (name === 'startAt' || name === 'endAt')
     return describeMoment(Date.parse(String(value)), around.timeZone);
   if (name === 'assigneeId')

@@ -1,6 +1,6 @@
 import type { Live, LiveTeam, Status } from '@field-team-tracker/core/contract';
 import { isOffline } from '@field-team-tracker/core/status';
-import { foldText } from '@field-team-tracker/core/text';
+import { foldText, searchFor } from '@field-team-tracker/core/text';
 
 export type Order = 'attention' | 'name';
 
@@ -37,8 +37,9 @@ function searchTextOf(person: Live): string {
 }
 
 export function matching(search: string, people: Live[]): Live[] {
-  const words = foldText(search).split(' ').filter(Boolean);
-  return people.filter((person) => words.every((word) => searchTextOf(person).includes(word)));
+  if (!search) return people;
+  const matches = searchFor(search);
+  return people.filter((person) => matches(searchTextOf(person), null));
 }
 
 export function countByStatus(people: Live[]): Record<Status, number> {

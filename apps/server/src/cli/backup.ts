@@ -36,7 +36,7 @@ function dumpPostgres(databaseUrl: string, target: string) {
 }
 
 /** The copy gets its name only once it is whole and on disk. */
-export function backUp({ DATABASE_URL, DATA_DIR }: Config, file: string) {
+function backUp({ DATABASE_URL, DATA_DIR }: Config, file: string) {
   if (existsSync(file)) throw new SetupError(`${file} already exists. Give the name of a new file.`);
   const partial = resolve(`${file}.${process.pid}.partial`);
   try {

@@ -13,7 +13,7 @@ export interface Order {
 const KINDS = { text: storableText(''), number: z.int() };
 
 /** The values of the last row on the page before. */
-export function readCursor(cursor: string, order: Order): unknown[] {
+function readCursor(cursor: string, order: Order): unknown[] {
   const kinds: z.ZodType[] = Object.values(order.by).map((kind) => KINDS[kind]);
   try {
     const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());

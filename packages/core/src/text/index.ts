@@ -1,5 +1,5 @@
 export { foldText } from './fold';
-export { searchFor } from './search';
+export { readSearch, searchFor, type PhoneSearch } from './search';
 
 /** Employee codes that differ only in case are the same code. */
 export const foldCode = (code: string) => code.trim().normalize('NFC').toLowerCase();
