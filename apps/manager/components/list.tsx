@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, type ReactElement, type Ref } from 'react';
+import { memo, useContext, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { space, useTheme } from '@/theme';
@@ -26,13 +27,23 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const Gap = () => <View style={styles.gap} />;
 
+/** A browser gives a covered screen no size. There a list would find that every row fits, and load every page. */
+const UnlessCovered = memo(
+  function UnlessCovered({ covered, children }: { covered: boolean; children: ReactElement }) {
+    return covered ? null : children;
+  },
+  // A list that has been drawn stays as it is, scrolled to its place.
+  (_, next) => next.covered,
+);
+
 /** Goes in a `plain` Screen, and pulls to run that screen's `onRefresh`. */
 export function List<Item>({ paging, empty, joined = false, ...rest }: ListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const pull = usePullProps(useContext(RefreshContext));
-  return (
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  const list = (
     <FlashList
       keyboardShouldPersistTaps="handled"
       // In a browser any scroll, even one caused by filtering, would take the focus from the search box.
@@ -60,6 +71,7 @@ export function List<Item>({ paging, empty, joined = false, ...rest }: ListProps
       {...rest}
     />
   );
+  return <UnlessCovered covered={covered}>{list}</UnlessCovered>;
 }
 
 const styles = StyleSheet.create({ gap: { height: 10 }, spinner: { padding: space.gutter } });
