@@ -70,6 +70,29 @@ test('the timeline and the split of minutes tell the whole day', async () => {
   expect(day.minutes).toEqual({ travelling: 20, stopped: 40, break: 60, gap: 30 });
 });
 
+test('a phone at rest does not travel before its first ping or after its last', async () => {
+  const day = await dayOf(
+    track(at('09:05'), 300, 12, () => 0),
+    at('09:00'),
+    at('10:14'),
+  );
+  expect(day.minutes).toEqual({ travelling: 0, stopped: 74, break: 0, gap: 0 });
+});
+
+test.each([
+  ['no signal, if none is usable again', [], { travelling: 10, stopped: 0, gap: 170 }],
+  [
+    'stopped, if it is then at the same place',
+    [ping(at('12:00'), 5000)],
+    { travelling: 10, stopped: 170, gap: 0 },
+  ],
+])('hours of inaccurate pings are not travel but %s', async (_, afterwards, minutes) => {
+  const drive = track(at('09:00'), 60, 11, (index) => index * 500, { speedMps: 8 });
+  const indoors = track(at('09:15'), 300, 33, () => 5000, { accuracyM: 400 });
+  const day = await dayOf([...drive, ...indoors, ...afterwards], at('09:00'), at('12:00'));
+  expect(day.minutes).toMatchObject(minutes);
+});
+
 test('an open day has a live position and a silence that runs to now', async () => {
   setNow(at('10:00'));
   const employee = await server.newEmployee();

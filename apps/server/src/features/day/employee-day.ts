@@ -51,7 +51,7 @@ export async function readEmployeeDay(
     live: figures.open ? { status, lastSeenAt: toIso(sighting.lastSeenAt), place: sighting.place } : null,
     timeline: timelineOf(figures, periods, visits),
     route: routeLines(periods, offlineMinutes),
-    minutes: splitMinutes(figures, periods, visitPeriods),
+    minutes: splitMinutes(figures, periods, visitPeriods, offlineMinutes),
     pings: countPings(periods),
     corrections: await readCorrections(db, day.key),
   };
