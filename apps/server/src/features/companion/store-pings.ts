@@ -5,6 +5,7 @@ import { CompanyDb } from '../../db/company-db';
 import { lockRows } from '../../db/dialect';
 import type { Database, Row } from '../../db/schema';
 import { inTransaction } from '../../db/transaction';
+import { markNewestPing } from '../day/distance-marks';
 import { loadDaysBefore, progressRow, type StoredDay } from '../day/stored-days';
 import { judgeVisits } from '../visits/judge-visits';
 import { addPings } from './add-pings';
@@ -45,6 +46,7 @@ async function storePings(db: Database, requests: PingRequest[]): Promise<PingRe
       const dayDistanceM = isLast ? day.progress.distanceM : null;
       pings.push({ workDayKey: day.key, companyKey, delayMs, dayDistanceM, ...ping.packed });
     }
+    if (fresh.at(-1)?.packed.t !== day.progress.lastPingAt) await markNewestPing(scope, day, now);
     progress.push({ companyKey, ...progressRow(day.key, day.progress, now) });
     if (changedFrom <= (day.visitsUntil ?? -1)) toJudge.push([scope, day, changedFrom]);
   }

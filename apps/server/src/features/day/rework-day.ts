@@ -8,6 +8,7 @@ import {
 } from '@field-team-tracker/core/attendance';
 import type { CompanyDb } from '../../db/company-db';
 import { judgeVisits } from '../visits/judge-visits';
+import { clearMarks, markNewestPing } from './distance-marks';
 import { progressRow, recordColumns, type StoredDay } from './stored-days';
 import { loadPings } from './stored-pings';
 
@@ -35,6 +36,7 @@ export async function reworkDay(
   record: DayRecord,
   now: number,
 ): Promise<void> {
+  const { distanceM } = day.progress;
   await saveRecord(db, day, record, now);
   refold(day, await loadPings(db, day.key));
   await db
@@ -42,6 +44,10 @@ export async function reworkDay(
     .set(progressRow(day.key, day.progress, now))
     .where('workDayKey', '=', day.key)
     .execute();
+  if (day.progress.distanceM !== distanceM) {
+    await clearMarks(db, day);
+    await markNewestPing(db, day, now);
+  }
   await judgeVisits(db, day);
 }
 
