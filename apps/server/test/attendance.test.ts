@@ -61,6 +61,22 @@ describe('the report', () => {
     ]);
   });
 
+  test('exports the distance on screen after older pings have filled a silence', async () => {
+    setNow(at('10:00'));
+    const employee = await server.newEmployee();
+    await employee.start(at('09:00'));
+    await employee.send([ping(at('09:00'), 0), ping(at('10:00'), 0)]);
+    await employee.send(track(at('09:00'), 60, 60, (index) => Math.min(index, 60 - index) * 500));
+    const { asOf, totals } = await employee.owner.get(`/reports/attendance?${WEEK}`);
+    expect(totals.distanceM).toBe(30_000);
+
+    setNow(at('10:05'));
+    await employee.send([ping(at('10:05'), 400, { speedMps: 1.4 })]);
+    expect(await exported(employee.owner, `${WEEK}&asOf=${asOf}`)).toEqual([
+      'Employee 1,E1,2026-06-01,09:00,,1:00,30.00',
+    ]);
+  });
+
   test('keeps exported text as text, and stored text as typed', async () => {
     const company = await server.newCompany();
     const names = ['=1+1', '+1', '-1', 'a;=1', 'Say "hi", all', 'Zoë Müller'];
@@ -152,6 +168,63 @@ describe('a correction', () => {
       hours: '8:00',
       breakMinutes: 120,
     });
+  });
+
+  test('of the end keeps the break that an earlier one made', async () => {
+    const employee = await server.newEmployee();
+    await employee.start(at('09:00'));
+    await correct(employee, { endAt: at('12:00') });
+    await employee.work(steady, at('13:00'), at('17:00'));
+    await correct(employee, { endAt: at('15:00') });
+    expect((await correct(employee, { endAt: at('16:00') })).body).toMatchObject({
+      hours: '7:00',
+      breakMinutes: 60,
+      distanceM: 36_000,
+    });
+  });
+
+  test('is exported with its distance while the phone pings on', async () => {
+    setNow(at('17:00'));
+    const employee = await server.newEmployee();
+    await employee.start(at('09:00'));
+    for (const pings of [steady.slice(0, -1), steady.slice(-1)]) await employee.send(pings);
+    setNow(at('17:02'));
+    await correct(employee, { endAt: at('12:00') });
+    setNow(at('17:05'));
+    await employee.send([ping(at('17:05'), 48_000)]);
+    for (const loaded of ['17:01', '17:03']) {
+      expect(await exported(employee.owner, `${WEEK}&asOf=${toIso(at(loaded))}`)).toEqual([
+        'Employee 1,E1,2026-06-01,09:00,12:00,3:00,18.00',
+      ]);
+    }
+  });
+
+  test.each([
+    ['18:10', '09:00', '11:00'],
+    ['17:50', '18:10', '1:50'],
+  ])("of a start from %s to %s pays nothing for a forgotten end's night", async (from, to, hours) => {
+    const employee = await server.newEmployee();
+    await employee.start(at(from));
+    await employee.send(track(at(from), 300, 160, () => 0));
+    expect((await correct(employee, { startAt: at(to) })).body).toMatchObject({ hours, notEnded: true });
+  });
+
+  test('is late or not by the shift that it moves the start to', async () => {
+    const employee = await server.newEmployee();
+    await employee.owner.patch('/company', { dayStart: '22:00', dayEnd: '06:00', workingDays: [0, 1] });
+    await employee.work([], at('05:00'), at('05:01'));
+    await employee.work([], at('22:00'), at('06:00', TUESDAY));
+    expect((await correct(employee, { startAt: at('22:00') })).body).toMatchObject({
+      hours: '8:00',
+      lateStart: false,
+    });
+  });
+
+  test('within a shift keeps the working hours of the time', async () => {
+    const employee = await server.newEmployee();
+    await employee.work([], at('10:00'), at('17:00'));
+    await employee.owner.patch('/company', { dayStart: '07:00' });
+    expect((await correct(employee, { startAt: at('09:00') })).body.lateStart).toBe(false);
   });
 
   test('can drop a stretch, or move the day clear of what was recorded', async () => {

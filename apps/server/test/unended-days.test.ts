@@ -109,6 +109,16 @@ describe('a day that nobody ends', () => {
     expect(await workDay(employee)).toMatchObject({ hours, veryLong: true });
   });
 
+  test.each([
+    ['20:00', '12:30', '07:55'],
+    ['22:00', '14:00', '06:05'],
+  ])('does not swallow the new day where work goes on to %s', async (dayEnd, start, morning) => {
+    const employee = await server.newEmployee();
+    await employee.owner.patch('/company', { dayEnd });
+    await employee.work([], at(start), at(morning, TUESDAY));
+    expect((await employee.start(at(morning, TUESDAY) + MINUTE)).date).toBe(TUESDAY);
+  });
+
   test('keeps its ended hours when only a late evening start is left open', async () => {
     const employee = await server.newEmployee();
     await employee.work([ping(at('20:30'), 0), ping(at('20:31'), 100)], at('09:00'), at('21:00'));

@@ -1,5 +1,5 @@
 import { HOUR, localDate } from '../time';
-import { LONGEST_DAY_HOURS, countedRuns, firstOf, lastOf, type DayRecord } from './record';
+import { LONGEST_DAY_HOURS, countedRuns, firstOf, lastOf, workAfter, type DayRecord } from './record';
 import type { DatedRecord } from './starts-and-ends';
 
 export interface CorrectedTimes {
@@ -14,11 +14,13 @@ export interface Neighbours {
 }
 
 export function withCorrection(record: DayRecord, { startAt, endAt }: CorrectedTimes): DayRecord {
-  const through = lastOf(record.stretches).from;
+  const { stretches, correctedEnd: last } = record;
+  const through = lastOf(stretches).from;
+  const earlier = last && workAfter(stretches, last).length > 0 ? last : last?.earlier;
   return {
     ...record,
     ...(startAt !== undefined && { correctedStart: startAt }),
-    ...(endAt !== undefined && { correctedEnd: { at: endAt, through } }),
+    ...(endAt !== undefined && { correctedEnd: { at: endAt, through, earlier } }),
   };
 }
 

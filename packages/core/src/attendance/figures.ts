@@ -2,7 +2,8 @@ import { HOUR, minutesBetween } from '../time';
 import type { DayProgress } from './progress';
 import { countedRuns, firstOf, lapsesAt, lastOf, type DayRecord, type Stretch } from './record';
 
-const VERY_LONG = 16 * HOUR;
+/** Longer work is more likely a forgotten end. */
+export const VERY_LONG = 16 * HOUR;
 
 export interface Period {
   from: number;

@@ -10,6 +10,14 @@ export interface Stretch {
   to: number | null;
 }
 
+export interface CorrectedEnd {
+  at: number;
+  /** The last start at the time. Work that began after both is not cut off. */
+  through: number;
+  /** A corrected end that such work has turned into a break. */
+  earlier?: CorrectedEnd;
+}
+
 /** What a work day's figures are worked out from, besides its pings. Plain JSON data. */
 export interface DayRecord {
   /** One for each start that the device reported, in time order. Never empty. */
@@ -20,8 +28,7 @@ export interface DayRecord {
   /** When a later day started or the employee was deactivated: an unended day is over by then. */
   cutShortAt?: number;
   correctedStart?: number;
-  /** `through` is the last start at the time. Work that began after both is not cut off. */
-  correctedEnd?: { at: number; through: number };
+  correctedEnd?: CorrectedEnd;
   /** The next day's counted start, where a correction could make the two overlap. Nothing later counts here. */
   nextStartAt?: number;
 }
@@ -74,12 +81,12 @@ function correctedRuns({ stretches, correctedStart, correctedEnd }: DayRecord): 
   return [{ from: correctedStart, to: first.to }, ...rest];
 }
 
-function endingAt(
-  stretches: readonly Stretch[],
-  { at, through }: { at: number; through: number },
-): Stretch[] {
-  const kept = stretches.filter(({ from }) => from < at);
-  const later = stretches.filter(({ from }) => from > through && from >= at);
+export const workAfter = (stretches: readonly Stretch[], { at, through }: CorrectedEnd) =>
+  stretches.filter(({ from }) => from > through && from >= at);
+
+function endingAt(reported: readonly Stretch[], end: CorrectedEnd): Stretch[] {
+  const stretches = end.earlier ? endingAt(reported, end.earlier) : reported;
+  const kept = stretches.filter(({ from }) => from < end.at);
   const last = kept.pop();
-  return [...kept, { from: last?.from ?? at, to: at }, ...later];
+  return [...kept, { from: last?.from ?? end.at, to: end.at }, ...workAfter(stretches, end)];
 }

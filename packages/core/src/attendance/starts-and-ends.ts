@@ -1,14 +1,13 @@
-import { dueShiftDate, lateAfter, notEndedAfter, type Schedule } from '../status';
-import { HOUR, addDays, instantAt, localDate } from '../time';
-import { firstOf, isTracked, lastOf, stretchBefore, type DayRecord } from './record';
+import type { Schedule } from '../status';
+import { HOUR, localDate } from '../time';
+import { VERY_LONG } from './figures';
+import { isTracked, lastOf, stretchBefore, type DayRecord } from './record';
+import { LONGEST_NIGHT_BREAK, lastShiftStart, shiftHolding } from './shifts';
 
-const LONGEST_NIGHT_BREAK = 4 * HOUR;
 /** Past this age, an end just before a start is yesterday's forgotten end and not a break. */
-const OLDEST_DAY_TO_CONTINUE = 20 * HOUR;
+const OLDEST_SHIFT_TO_CONTINUE = 20 * HOUR;
 /** So is an end this long after the day became "not ended": the next morning. */
 const OVERNIGHT = 10 * HOUR;
-/** How long before a shift that begins around midnight a start is early for it, and not late for the last. */
-const EARLIEST_START = 2 * HOUR;
 
 export interface DatedRecord {
   date: string;
@@ -16,41 +15,40 @@ export interface DatedRecord {
   record: DayRecord;
 }
 
-/** The company's hours, as they apply to a day that starts at this time. */
-export function hoursFor(
-  schedule: Schedule,
-  startAt: number,
-): Pick<DayRecord, 'lateAfter' | 'notEndedAfter'> {
-  const date = localDate(startAt, schedule.timeZone);
-  const tomorrow = addDays(date, 1);
-  const isEarly = instantAt(tomorrow, schedule.dayStart, schedule.timeZone) - startAt <= EARLIEST_START;
-  const shiftDate = isEarly ? tomorrow : (dueShiftDate(schedule, startAt) ?? date);
-  return {
-    lateAfter: lateAfter(schedule, shiftDate),
-    notEndedAfter: notEndedAfter(startAt, schedule.dayEnd, schedule.timeZone),
-  };
-}
-
 /** The day that a start belongs to: one of the two around it, or else the date and zone of a new one. */
 export function dayForStart<Day extends DatedRecord>(
   at: number,
-  companyZone: string,
+  schedule: Schedule,
   { previous, next }: { previous?: Day; next?: Day },
 ): Day | Omit<DatedRecord, 'record'> {
-  if (previous && carriesOn(previous.record, at)) return previous;
+  if (previous && carriesOn(previous.record, at, schedule)) return previous;
   // Just after the company has moved its zone west, the new zone's date may be taken already.
-  const fresh = [companyZone, previous?.timeZone ?? companyZone]
+  const fresh = [schedule.timeZone, previous?.timeZone ?? schedule.timeZone]
     .map((timeZone) => ({ date: localDate(at, timeZone), timeZone }))
     .find(({ date }) => !previous || date > previous.date);
   if (!fresh) return previous as Day;
   return next && next.date <= fresh.date ? next : fresh;
 }
 
-function carriesOn({ stretches, notEndedAfter: flaggedAt }: DayRecord, at: number): boolean {
-  const last = lastOf(stretches);
-  if (at < (last.to ?? last.from)) return true;
-  if (last.to === null || last.to - flaggedAt > OVERNIGHT) return false;
-  return at - last.to <= LONGEST_NIGHT_BREAK && at - firstOf(stretches).from <= OLDEST_DAY_TO_CONTINUE;
+function carriesOn(
+  { stretches, notEndedAfter: flaggedAt }: DayRecord,
+  at: number,
+  schedule: Schedule,
+): boolean {
+  const { from, to } = lastOf(stretches);
+  if (at < (to ?? from)) return true;
+  if (to === null) return inOneNightShift(schedule, from, at);
+  const wasForgotten =
+    to - from > VERY_LONG ||
+    to - flaggedAt > OVERNIGHT ||
+    at - lastShiftStart(stretches) > OLDEST_SHIFT_TO_CONTINUE;
+  return !wasForgotten && at - to <= LONGEST_NIGHT_BREAK;
+}
+
+/** A phone that is restarted or replaced after midnight starts again without having ended. */
+function inOneNightShift(schedule: Schedule, first: number, second: number): boolean {
+  const shift = schedule.dayEnd < schedule.dayStart && shiftHolding(schedule, first);
+  return Boolean(shift) && shift === shiftHolding(schedule, second);
 }
 
 export const hasStart = ({ stretches }: DayRecord, at: number) => stretches.some(({ from }) => from === at);

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { correctionProblem, figuresOf, firstOf, withCorrection } from '@field-team-tracker/core/attendance';
+import {
+  correctionProblem,
+  figuresOf,
+  firstOf,
+  followingShift,
+  withCorrection,
+} from '@field-team-tracker/core/attendance';
 import type { Correction, NewCorrection, WorkDay } from '@field-team-tracker/core/contract';
 import { toIso, toIsoOrNull } from '@field-team-tracker/core/time';
 import type { CompanyDb } from '../../db/company-db';
@@ -27,7 +33,8 @@ export const correctDay = (member: MemberCaller, workDayId: string, form: NewCor
     const { startAt: originalStartAt, endAt: originalEndAt } = figuresOf(day.record, day.progress, now);
     const correction = { id, reason, originalStartAt, originalEndAt, ...times, createdAt: now };
     await db.insert('corrections', { workDayKey: key, authorKey: member.memberKey, ...correction }).execute();
-    await reworkDay(db, day, withCorrection(day.record, times), now);
+    const schedule = { ...(await db.company()), timeZone: day.timeZone };
+    await reworkDay(db, day, followingShift(schedule, day.record, withCorrection(day.record, times)), now);
     if (previous) await keepApart(db, previous, day, now);
     return readWorkDay(db, key, now);
   });

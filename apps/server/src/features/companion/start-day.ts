@@ -1,6 +1,7 @@
 import {
   dayForStart,
   firstOf,
+  followingShift,
   hasStart,
   hoursFor,
   lastOf,
@@ -50,7 +51,7 @@ export const startDay = (device: DeviceCaller, at: number, now: number): Promise
 
     const next = await loadDayAfter(db, employee.key, at);
     const start: Start = { at, now, company: await db.company(), employee, previous, next };
-    const home = dayForStart(at, start.company.timeZone, start);
+    const home = dayForStart(at, start.company, start);
     const day = 'record' in home ? await continueDay(db, home, start) : await insertDay(db, home, start);
     if (previous && previous !== day) {
       await handOver(db, previous, day, start);
@@ -66,10 +67,13 @@ async function continueDay(db: CompanyDb, day: StoredDay, { at, now, company, ne
   if (day.record.stretches.length >= LIMITS.startsPerDay) {
     throw refused('limit', `A day can be started at most ${LIMITS.startsPerDay} times.`);
   }
-  const record = withStart(day.record, at);
-  if (day === next) Object.assign(record, hoursFor({ ...company, timeZone: day.timeZone }, at));
+  const record = followingShift(
+    { ...company, timeZone: day.timeZone },
+    day.record,
+    withStart(day.record, at),
+  );
   // Someone who was deactivated and has come back is working again.
-  else if (lastOf(record.stretches).from === at) record.cutShortAt = startOf(next);
+  if (lastOf(record.stretches).from === at) record.cutShortAt = startOf(next);
   await reworkDay(db, day, record, now);
   return day;
 }

@@ -1,4 +1,4 @@
-import { figuresOf, firstOf, hoursFor } from '@field-team-tracker/core/attendance';
+import { figuresOf, hoursOfDay } from '@field-team-tracker/core/attendance';
 import { companySettingsSchema, type Company, type CompanyChanges } from '@field-team-tracker/core/contract';
 import type { CompanyDb } from '../../db/company-db';
 import { inSlices } from '../../db/slices';
@@ -65,7 +65,7 @@ async function applyHours(db: CompanyDb, employeeKeys: number[], now: number): P
   for (const day of days) {
     const { record, progress, timeZone } = day;
     if (!figuresOf(record, progress, now).open) continue;
-    const hours = hoursFor({ ...company, timeZone }, firstOf(record.stretches).from);
+    const hours = hoursOfDay({ ...company, timeZone }, record);
     const cutOffs = [hours.notEndedAfter, record.notEndedAfter];
     const movesPastPings = cutOffs[0] !== cutOffs[1] && Math.min(...cutOffs) < (progress.lastPingAt ?? 0);
     if (!movesPastPings) await saveRecord(db, day, { ...record, ...hours }, now);
