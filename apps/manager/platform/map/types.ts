@@ -24,7 +24,7 @@ export type MapMarker = MarkerLook & {
 /** What each platform's map has to do. */
 export interface EngineProps {
   label: string;
-  /** The map moves to show this whenever it is a new object, and at no other time. */
+  /** The map moves to show this whenever it is a new object. Until then, a view that the user has chosen stays. */
   frame: Bounds;
   lines: MapLine[];
   markers: MapMarker[];

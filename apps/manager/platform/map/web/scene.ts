@@ -47,19 +47,19 @@ export function createScene(element: HTMLElement, options: SceneOptions) {
   const ground = L.layerGroup().addTo(map);
   const route = L.layerGroup().addTo(map);
 
-  // A screen that lies under another has no size; its frame waits until it has one.
-  let waiting: Bounds | null = null;
+  // The frame is fitted to each new size, until the user moves the map. A screen under another has no size.
+  let fitted: Bounds | null = null;
+  map.on('movestart', () => (fitted = null));
   const hasSize = () => element.clientWidth > 0 && element.clientHeight > 0;
   function show(frame: Bounds) {
-    waiting = hasSize() ? null : frame;
-    if (waiting) return;
     const corners = L.latLngBounds([frame.south, frame.west], [frame.north, frame.east]);
-    map.fitBounds(corners, { padding: [FRAME_PADDING, FRAME_PADDING], animate: false });
+    if (hasSize()) map.fitBounds(corners, { padding: [FRAME_PADDING, FRAME_PADDING], animate: false });
+    fitted = frame;
   }
   const resizes = new ResizeObserver(() => {
     if (!hasSize()) return;
     map.invalidateSize();
-    if (waiting) show(waiting);
+    if (fitted) show(fitted);
   });
   resizes.observe(element);
 
