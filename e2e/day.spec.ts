@@ -176,3 +176,43 @@ test('a forgotten end is found by its date and corrected, with its reason kept',
     await expect(exactly(page, text)).toBeVisible();
   }
 });
+
+test('the map fits the route again when the window is turned, unless the user has moved it', async ({
+  page,
+  company,
+  openApp,
+}) => {
+  const { path } = await busyDay(company);
+  await openApp(`${path}/map`);
+  const start = button(page, /^Started/);
+  await expect(start).toBeInViewport();
+  const upright = await scale(page).innerText();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(scale(page)).not.toHaveText(upright);
+  await expect(start).toBeInViewport();
+
+  const fitted = await scale(page).innerText();
+  await button(page, 'Zoom in').click();
+  await expect(scale(page)).not.toHaveText(fitted);
+  const zoomed = await scale(page).innerText();
+  const { y } = await start.boundingBox();
+  await page.setViewportSize({ width: 844, height: 1200 });
+  await expect.poll(async () => (await start.boundingBox()).y).toBeGreaterThan(y);
+  await expect(scale(page)).toHaveText(zoomed);
+});
+
+test("an open day is still found after the company's zone has moved to an earlier date", async ({
+  page,
+  newCompany,
+  openApp,
+}) => {
+  const company = await newCompany({ timeZone: 'Pacific/Kiritimati' });
+  const phone = await company.hire('Asha Rao');
+  await phone.startDay(minutesAgo(30));
+  await phone.sendPings(walk({ from: minutesAgo(29), to: minutesAgo(4), toM: 2000 }));
+  await company.changeCompany({ timeZone: 'Pacific/Pago_Pago' });
+  await openApp('/', { ...company, company: await company.call('GET', '/company') });
+  await page.getByText('Asha Rao').click();
+  await expect(exactly(page, '2.0 km')).toBeVisible();
+  await expect(exactly(page, 'Kiritimati time')).toBeVisible();
+});

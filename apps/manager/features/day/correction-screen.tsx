@@ -1,4 +1,5 @@
 import { LIMITS, type WorkDay } from '@field-team-tracker/core/contract';
+import { localDate } from '@field-team-tracker/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -81,7 +82,7 @@ function CorrectionForm({ workDay: latest, today }: { workDay: WorkDay; today: s
           name="endDate"
           label={t('day.correct.endDate')}
           min={workDay.date}
-          max={today}
+          max={localDate(serverNow(), workDay.timeZone)}
           style={styles.half}
         />
         <FormTimeField

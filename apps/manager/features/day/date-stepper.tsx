@@ -29,7 +29,7 @@ export function DateStepper({ date, today, onChange }: DateStepperProps) {
           label={t('day.stepper.choose')}
           value={date}
           min={FIRST_DATE}
-          max={today}
+          max={date > today ? date : today}
           onChange={onChange}
         >
           <Row justify="center">

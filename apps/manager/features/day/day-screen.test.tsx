@@ -129,3 +129,14 @@ test('a day that nobody ended says where its hours stop, in the zone that it nam
   }
   expect((await timeline()).getByText('10:00–17:00 · 7 h')).toBeVisible();
 });
+
+test('says how much of "No signal" was a phone with no usable position', async () => {
+  const company = await newCompany();
+  const phone = await company.hire('Asha Rao');
+  const from = minutesAgo(90);
+  const to = from + 40 * 60_000;
+  await phone.startDay(from);
+  await phone.sendPings(stay({ from, to }).map((ping) => ({ ...ping, accuracyM: 400 })));
+  await openApp(`/day/${phone.employee.id}`, company);
+  expect(await screen.findByText(/^No signal includes 40 min when/)).toBeVisible();
+});

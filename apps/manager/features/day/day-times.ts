@@ -21,6 +21,10 @@ export function periodOfDay(from: string, to: string, workDay: DayInZone): strin
   return t('day.timeline.period', { from: began, to: timeOfDay(to, workDay) });
 }
 
+/** "Sao Paulo time". Etc/GMT+1 is an hour behind GMT, so such a name stays whole. */
+export const zoneLabel = (timeZone: string) =>
+  t('day.zone', { city: timeZone.replace(/^(?!Etc).*\//, '').replaceAll('_', ' ') });
+
 /** Names the work day's zone, if this device's clock would have shown other times. */
 export function zoneNote(
   workDay: Pick<WorkDay, 'startAt' | 'timeZone'> | null | undefined,
@@ -29,6 +33,5 @@ export function zoneNote(
   const start = new Date(workDay.startAt);
   if (zoneOffset(start.getTime(), workDay.timeZone) + start.getTimezoneOffset() * MINUTE === 0)
     return undefined;
-  // Etc/GMT+1 is an hour behind GMT, so such a name stays whole.
-  return t('day.zone', { city: workDay.timeZone.replace(/^(?!Etc).*\//, '').replaceAll('_', ' ') });
+  return zoneLabel(workDay.timeZone);
 }

@@ -1,5 +1,5 @@
 import { withCommas, type Day, type WorkDay } from '@field-team-tracker/core/contract';
-import { formatHours } from '@field-team-tracker/core/time';
+import { formatHours, minutesBetween } from '@field-team-tracker/core/time';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Row, Text } from '@/components';
 import { t } from '@/i18n';
@@ -23,8 +23,19 @@ function whatWasLeftOut({ total, skipped }: Day['pings']): string {
   return t('day.skipped.some', { causes: causes.join(', '), total: withCommas(total) });
 }
 
+/** The part of the bar's "No signal" that the timeline has no row for. */
+const minutesWithoutPosition = ({ minutes, timeline }: Day) =>
+  timeline
+    .filter(({ kind }) => kind === 'gap')
+    .reduce(
+      (rest, { from, to }) => rest - minutesBetween(Date.parse(from), Date.parse(to ?? from)),
+      minutes.gap,
+    );
+
 /** How the hours divide, and what the distance leaves out. */
-export function TimeSplitCard({ day: { minutes, pings }, workDay }: { day: Day; workDay: WorkDay }) {
+export function TimeSplitCard({ day, workDay }: { day: Day; workDay: WorkDay }) {
+  const { minutes, pings } = day;
+  const unplaced = pings.skipped.inaccurate + pings.skipped.nullIsland > 0 ? minutesWithoutPosition(day) : 0;
   const styles = useStyles();
   const { tones } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -57,6 +68,9 @@ export function TimeSplitCard({ day: { minutes, pings }, workDay }: { day: Day; 
             <Text variant="meta">
               {t('day.split.withoutBreaks', { hours: formatHours(workDay.activeMinutes) })}
             </Text>
+          )}
+          {unplaced > 0 && (
+            <Text variant="meta">{t('day.split.noPosition', { duration: formatDuration(unplaced) })}</Text>
           )}
           {pings.total > 0 && <Text variant="meta">{whatWasLeftOut(pings)}</Text>}
         </View>

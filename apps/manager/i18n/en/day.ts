@@ -70,6 +70,7 @@ export const day = {
     stopped: 'Stopped',
     gap: 'No signal',
     break: 'Break',
+    noPosition: 'No signal includes {{duration}} when the phone was on but sent no usable position.',
     withoutBreaks: 'Hours run from the first start to the last end. Without breaks: {{hours}}.',
   },
   skipped: {
@@ -111,7 +112,8 @@ export const day = {
     startTime: 'Start time',
     endDate: 'End date',
     endTime: 'End time',
-    endsOpenDay: 'This day is still open. Giving it an end stops its tracking.',
+    endsOpenDay:
+      'This day is still open. An end stops its hours and distance, but only the employee can stop their phone tracking.',
     reason: 'Reason',
     reasonExample: 'For example: forgot to end the day',
     preview: 'Makes the day {{to}}, not {{from}}',
