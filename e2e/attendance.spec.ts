@@ -105,6 +105,28 @@ test('marks days, totals each person, keeps deactivated people, and fits a narro
   await expect(page).toHaveURL(`/app/day/${ben.employee.id}?date=${addDays(company.today, -2)}`);
 });
 
+test('names the zone of a day that was worked before the zone changed', async ({
+  page,
+  newCompany,
+  openApp,
+}) => {
+  const company = await newCompany({ timeZone: 'Asia/Tokyo' });
+  const phone = await company.hire('Asha Rao');
+  for (const [days, timeZone] of [
+    [-4, 'Asia/Dubai'],
+    [-2, 'Asia/Tokyo'],
+  ] as const) {
+    await company.changeCompany({ timeZone });
+    await phone.startDay(instantAt(addDays(company.today, days), '09:00', timeZone));
+    await phone.endDay(instantAt(addDays(company.today, days), '17:00', timeZone));
+  }
+  await openApp('/reports', company);
+  await showLastDays(page, company, 7);
+  await expect(page.getByTestId('attendance-row')).toHaveCount(2);
+  await expect(page.getByTestId('attendance-row').getByText(/ time$/)).toHaveText(['Dubai time']);
+  await expect(page.getByText('Tokyo time', { exact: true })).toBeVisible();
+});
+
 test('refuses a range that runs backwards or is too long, and has nothing to export from an empty one', async ({
   page,
   company,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '@/api';
+import { useCompany, useToday } from '@/api';
 import { EmptyState, List } from '@/components';
 import { ReportView } from '@/features/reports/report-view';
 import { ZoneNote } from '@/features/reports/zone-note';
@@ -19,6 +19,7 @@ interface AttendanceReportProps {
 export function AttendanceReport({ filter, onChoosePerson }: AttendanceReportProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const { timeZone } = useCompany();
   const query = useAttendance(filter);
   const [grouping, setGrouping] = useState<Grouping>('byDay');
   function showDaysOf(employeeId: string) {
@@ -52,7 +53,7 @@ export function AttendanceReport({ filter, onChoosePerson }: AttendanceReportPro
             ListHeaderComponent={
               <>
                 <AttendanceTotals totals={totals} grouping={grouping} onGroup={setGrouping} />
-                {grouping === 'byDay' && <ZoneNote at={firstDay.startAt} timeZone={firstDay.timeZone} />}
+                {grouping === 'byDay' && <ZoneNote at={firstDay.startAt} timeZone={timeZone} />}
               </>
             }
             renderItem={({ item, index, target }) => (
@@ -62,6 +63,7 @@ export function AttendanceReport({ filter, onChoosePerson }: AttendanceReportPro
                   first={index === 0 && target !== 'StickyHeader'}
                   last={index === lines.length - 1}
                   today={today}
+                  companyZone={timeZone}
                   onChoosePerson={showDaysOf}
                 />
               </View>

@@ -1,4 +1,4 @@
-import type { AttendanceReport } from '@field-team-tracker/core/contract';
+import { withCommas, type AttendanceReport } from '@field-team-tracker/core/contract';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow, FilterChip, StatBox, StatRow } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -12,6 +12,9 @@ interface AttendanceTotalsProps {
   grouping: Grouping;
   onGroup: (grouping: Grouping) => void;
 }
+
+/** "11727:59" as "11,727:59". */
+const inThousands = (figure: string) => figure.replace(/\d+/, (whole) => withCommas(Number(whole)));
 
 /** The whole range's figures, and the choice of what the table under them lists. */
 export function AttendanceTotals({ totals, grouping, onGroup }: AttendanceTotalsProps) {
@@ -27,8 +30,12 @@ export function AttendanceTotals({ totals, grouping, onGroup }: AttendanceTotals
   return (
     <View testID="attendance-totals" style={styles.totals}>
       <StatRow>
-        <StatBox large label={t('attendance.totals.hours')} value={totals.hours} />
-        <StatBox large label={t('attendance.totals.distance')} value={formatDistance(totals.distanceM)} />
+        <StatBox large label={t('attendance.totals.hours')} value={inThousands(totals.hours)} />
+        <StatBox
+          large
+          label={t('attendance.totals.distance')}
+          value={inThousands(formatDistance(totals.distanceM))}
+        />
       </StatRow>
       <ChipRow wrap>
         {chip('byDay', totals.days)}

@@ -1,4 +1,5 @@
 import type { WorkDay } from '@field-team-tracker/core/contract';
+import { zoneLabel } from '@/features/day/day-times';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/units';
 import type { Tone } from '@/theme';
@@ -9,7 +10,8 @@ export interface Mark {
 }
 
 /** What to know about a day before paying for it. */
-export function marksOf({ lateStart, notEnded, veryLong, breakMinutes, corrected }: WorkDay): Mark[] {
+export function marksOf(workDay: WorkDay, companyZone: string): Mark[] {
+  const { lateStart, notEnded, veryLong, breakMinutes, corrected, timeZone } = workDay;
   const marks: (Mark | false)[] = [
     lateStart && { label: t('day.marks.lateStart'), tone: 'warning' },
     notEnded && { label: t('day.marks.notEnded'), tone: 'warning' },
@@ -19,6 +21,7 @@ export function marksOf({ lateStart, notEnded, veryLong, breakMinutes, corrected
       tone: 'neutral',
     },
     corrected && { label: t('day.marks.corrected'), tone: 'info' },
+    timeZone !== companyZone && { label: zoneLabel(timeZone), tone: 'neutral' },
   ];
   return marks.filter((mark) => mark !== false);
 }

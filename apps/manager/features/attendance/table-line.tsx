@@ -41,10 +41,11 @@ interface TableLineProps {
   first: boolean;
   last: boolean;
   today: string;
+  companyZone: string;
   onChoosePerson: (employeeId: string) => void;
 }
 
-export function TableLineView({ line, first, last, today, onChoosePerson }: TableLineProps) {
+export function TableLineView({ line, first, last, today, companyZone, onChoosePerson }: TableLineProps) {
   const { label } = line;
   switch (line.kind) {
     case 'dayHeading':
@@ -58,7 +59,7 @@ export function TableLineView({ line, first, last, today, onChoosePerson }: Tabl
           label={label}
           spokenName={`${employeeName}, ${dateLabel(date, today)}`}
           cells={cellsOf(DAY_COLUMNS, line.workDay)}
-          marks={marksOf(line.workDay)}
+          marks={marksOf(line.workDay, companyZone)}
           last={last}
           onPress={() => router.push(routes.employeeDay(employeeId, date))}
         />
