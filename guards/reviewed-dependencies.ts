@@ -11,6 +11,7 @@ export const REVIEWED = {
     '@expo-google-fonts/noto-sans',
     '@expo/metro-runtime',
     '@expo/vector-icons',
+    '@fontsource/noto-sans',
     'expo-asset',
     'expo-file-system',
     'expo-font',

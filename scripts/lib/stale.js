@@ -5,7 +5,7 @@ import { inRoot } from './run.js';
 
 const NOT_SOURCE = /^(\.|(node_modules|dist|test|android|ios|expo-env\.d\.ts)$)|\.test\.tsx?$/;
 
-function sourceFiles(path) {
+export function sourceFiles(path) {
   if (!statSync(inRoot(path)).isDirectory()) return [path];
   return readdirSync(inRoot(path))
     .filter((name) => !NOT_SOURCE.test(name))

@@ -9,11 +9,11 @@ import { useTranslation } from '@/i18n';
 import { useTheme } from '@/theme';
 
 const TABS = [
-  { key: 'team', route: '(team)', icon: 'people' },
-  { key: 'attention', route: 'attention', icon: 'alert-circle' },
-  { key: 'customers', route: 'customers', icon: 'storefront' },
-  { key: 'reports', route: 'reports', icon: 'bar-chart' },
-  { key: 'more', route: 'more', icon: 'grid' },
+  { key: 'team', route: '(team)', icon: 'people-outline', activeIcon: 'people' },
+  { key: 'attention', route: 'attention', icon: 'alert-circle-outline', activeIcon: 'alert-circle' },
+  { key: 'customers', route: 'customers', icon: 'storefront-outline', activeIcon: 'storefront' },
+  { key: 'reports', route: 'reports', icon: 'bar-chart-outline', activeIcon: 'bar-chart' },
+  { key: 'more', route: 'more', icon: 'grid-outline', activeIcon: 'grid' },
 ] as const;
 
 export type TabBadges = Partial<Record<(typeof TABS)[number]['key'], number>>;
@@ -40,7 +40,7 @@ export function AppTabs({ badges = {} }: { badges?: TabBadges }) {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingHorizontal: sideMargin },
       }}
     >
-      {TABS.map(({ key, route, icon }) => {
+      {TABS.map(({ key, route, icon, activeIcon }) => {
         const label = t(`common.tabs.${key}`);
         const total = badges[key] ?? 0;
         return (
@@ -69,11 +69,7 @@ export function AppTabs({ badges = {} }: { badges?: TabBadges }) {
                 ? t('common.withCount', { label, total: badgeText(total) })
                 : label,
               tabBarIcon: ({ focused }) => (
-                <Icon
-                  name={focused ? icon : `${icon}-outline`}
-                  size={25}
-                  color={focused ? 'primary' : 'textMeta'}
-                />
+                <Icon name={focused ? activeIcon : icon} size={25} color={focused ? 'primary' : 'textMeta'} />
               ),
             }}
           />

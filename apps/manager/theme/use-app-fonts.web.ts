@@ -1,0 +1,38 @@
+import ranges from '@fontsource/noto-sans/unicode.json';
+import { Asset } from 'expo-asset';
+
+// Words in other scripts are drawn in the system's typeface.
+const FILES = {
+  NotoSans_400Regular: {
+    vietnamese: require('@fontsource/noto-sans/files/noto-sans-vietnamese-400-normal.woff2'),
+    'latin-ext': require('@fontsource/noto-sans/files/noto-sans-latin-ext-400-normal.woff2'),
+    latin: require('@fontsource/noto-sans/files/noto-sans-latin-400-normal.woff2'),
+  },
+  NotoSans_500Medium: {
+    vietnamese: require('@fontsource/noto-sans/files/noto-sans-vietnamese-500-normal.woff2'),
+    'latin-ext': require('@fontsource/noto-sans/files/noto-sans-latin-ext-500-normal.woff2'),
+    latin: require('@fontsource/noto-sans/files/noto-sans-latin-500-normal.woff2'),
+  },
+  NotoSans_600SemiBold: {
+    vietnamese: require('@fontsource/noto-sans/files/noto-sans-vietnamese-600-normal.woff2'),
+    'latin-ext': require('@fontsource/noto-sans/files/noto-sans-latin-ext-600-normal.woff2'),
+    latin: require('@fontsource/noto-sans/files/noto-sans-latin-600-normal.woff2'),
+  },
+  NotoSans_700Bold: {
+    vietnamese: require('@fontsource/noto-sans/files/noto-sans-vietnamese-700-normal.woff2'),
+    'latin-ext': require('@fontsource/noto-sans/files/noto-sans-latin-ext-700-normal.woff2'),
+    latin: require('@fontsource/noto-sans/files/noto-sans-latin-700-normal.woff2'),
+  },
+};
+
+// With its range, a file is fetched only when one of its letters is on screen. expo-font takes no range.
+for (const [family, files] of Object.entries(FILES)) {
+  for (const [letters, file] of Object.entries(files)) {
+    const source = `url("${Asset.fromModule(file).uri}")`;
+    const unicodeRange = ranges[letters as keyof typeof files];
+    document.fonts.add(new FontFace(family, source, { unicodeRange, display: 'swap' }));
+  }
+}
+
+/** A browser swaps the typeface in, so text never waits for it. */
+export const useAppFonts = (): boolean => true;
