@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useTranslation } from '@/i18n';
+import { t } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -17,7 +17,6 @@ interface FilterChipProps {
 }
 
 export function FilterChip({ label, selected, onPress, count, dropdown }: FilterChipProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const ink = selected ? 'card' : 'brand';
   return (

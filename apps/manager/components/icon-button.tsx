@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { useTranslation } from '@/i18n';
+import { t } from '@/i18n';
 import { openDialer } from '@/platform/dialer';
 import { makeStyles, useTheme } from '@/theme';
 import { CountBadge } from './count-badge';
@@ -28,7 +28,6 @@ export interface IconButtonProps {
 
 export function IconButton(props: IconButtonProps) {
   const { icon, label, onPress, variant = 'plain', badge = 0, loading = false, disabled = false } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -59,7 +58,6 @@ interface CallButtonProps {
 
 /** Draws nothing for someone without a number. */
 export function CallButton({ name, phone, variant = 'tinted' }: CallButtonProps) {
-  const { t } = useTranslation();
   if (!phone) return null;
   const call = async () => {
     if (!(await openDialer(phone))) showToast(t('common.callFailed', { phone }), 'warning');

@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useTheme, type Colors, type FontWeight, type TextVariant, type Theme, type Tone } from '@/theme';
 
 export interface InkProps {
@@ -19,22 +24,43 @@ export interface TextProps extends NativeTextProps, InkProps {
   tabular?: boolean;
 }
 
+const looks = new Map<string, TextStyle>();
+
+/** Each look is made once, since a browser build would work a loose style out again at every draw. */
+function lookOf(theme: Theme, variant: TextVariant, ink: string, weight?: FontWeight): TextStyle {
+  const key = `${variant} ${ink} ${weight}`;
+  let look = looks.get(key);
+  if (!look) {
+    const family = weight && { fontFamily: theme.fonts[weight] };
+    ({ look } = StyleSheet.create({ look: { ...theme.type[variant], ...family, color: ink } }));
+    looks.set(key, look);
+  }
+  return look;
+}
+
 export function Text({ variant = 'body', color, tone, weight, align, tabular, style, ...rest }: TextProps) {
   const theme = useTheme();
+  const ink = inkOf(theme, color ?? (variant === 'meta' ? 'textMeta' : 'text'), tone);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        theme.type[variant],
-        { color: inkOf(theme, color ?? (variant === 'meta' ? 'textMeta' : 'text'), tone) },
-        weight && { fontFamily: theme.fonts[weight] },
-        align && { textAlign: align },
-        tabular && { fontVariant: ['tabular-nums'] },
-        // In a browser, one long word in a clamped text would push its neighbours out of the row.
-        rest.numberOfLines !== undefined && { minWidth: 0 },
+        lookOf(theme, variant, ink, weight),
+        align && styles[align],
+        tabular && styles.tabular,
+        rest.numberOfLines !== undefined && styles.clamped,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  // In a browser, one long word in a clamped text would push its neighbours out of the row.
+  clamped: { minWidth: 0 },
+});
