@@ -103,5 +103,5 @@ const useStyles = makeStyles(({ colors, tones, radius, size, space }) => ({
   core: { width: 10, height: 10, borderRadius: radius.round },
   words: { flex: 1, gap: 2, paddingVertical: 9 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  title: { flexGrow: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
 }));
