@@ -74,6 +74,23 @@ describe('the report', () => {
     ]);
   });
 
+  test('exports no distance for a day that had no pings on screen, and never for one that had', async () => {
+    setNow(at('10:00'));
+    const company = await server.newCompany();
+    const [silent, heard] = [await company.hire(), await company.hire()];
+    for (const employee of [silent, heard]) await employee.start(at('09:00'));
+    await heard.send([ping(at('09:00'), 0), ping(at('10:00'), 3000)]);
+    const { asOf } = await company.get(`/reports/attendance?${WEEK}`);
+
+    setNow(at('10:05'));
+    await silent.send([ping(at('10:01'), 0), ping(at('10:05'), 2000, { speedMps: 9 })]);
+    await heard.send([ping(at('09:30'), 1500)]);
+    expect(await exported(company, `${WEEK}&asOf=${asOf}`)).toEqual([
+      'Employee 1,E1,2026-06-01,09:00,,1:00,0.00',
+      'Employee 2,E2,2026-06-01,09:00,,1:00,3.00',
+    ]);
+  });
+
   test('keeps exported text as text, and stored text as typed', async () => {
     const company = await server.newCompany();
     const names = ['=1+1', '+1', '-1', 'a;=1', 'Say "hi", all', 'Zoë Müller'];

@@ -12,12 +12,12 @@ export const selectWorkDays = (db: CompanyDb) =>
 
 export type WorkDayQuery = ReturnType<typeof selectWorkDays>;
 
-/** The day's distance as it stood at that time, if pings have come since. */
+/** The day's distance as it stood at that time, if pings have come since. An unchanged day with no mark had none. */
 const distanceAsOf = (asOf: number) => sql<number>`
   case when "updatedAt" <= ${asOf} then "distanceM" else coalesce((
     select "dayDistanceM" from pings
     where pings."workDayKey" = "workDays".key and t + "delayMs" <= ${asOf} order by t desc limit 1
-  ), "distanceM") end`;
+  ), case when "changedAt" <= ${asOf} then 0 else "distanceM" end) end`;
 
 /** What `figuresOfRow` needs. Without `asOf`, the newest distance. */
 export const withFigures = (days: WorkDayQuery, asOf?: number) =>

@@ -6,6 +6,7 @@ import { lockRows } from '../../db/dialect';
 import type { Database, Row } from '../../db/schema';
 import { inTransaction } from '../../db/transaction';
 import { markNewestPing } from '../day/distance-marks';
+import { saveRecord } from '../day/rework-day';
 import { loadDaysBefore, progressRow, type StoredDay } from '../day/stored-days';
 import { judgeVisits } from '../visits/judge-visits';
 import { addPings } from './add-pings';
@@ -46,7 +47,11 @@ async function storePings(db: Database, requests: PingRequest[]): Promise<PingRe
       const dayDistanceM = isLast ? day.progress.distanceM : null;
       pings.push({ workDayKey: day.key, companyKey, delayMs, dayDistanceM, ...ping.packed });
     }
-    if (fresh.at(-1)?.packed.t !== day.progress.lastPingAt) await markNewestPing(scope, day, now);
+    if (fresh.at(-1)?.packed.t !== day.progress.lastPingAt) {
+      // Late pings change the day's past, as a correction does.
+      await saveRecord(scope, day, day.record, now);
+      await markNewestPing(scope, day, now);
+    }
     progress.push({ companyKey, ...progressRow(day.key, day.progress, now) });
     if (changedFrom <= (day.visitsUntil ?? -1)) toJudge.push([scope, day, changedFrom]);
   }
