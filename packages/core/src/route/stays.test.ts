@@ -29,8 +29,26 @@ test('a vague fix that could be at the stay does not split it, however sparse th
   expect(analyseRoute(pings)).toMatchObject({ distanceM: 0, stays: { length: 1 } });
 });
 
-test('a traffic jam is travel', () => {
-  const { distanceM, stays } = analyseRoute(every(30, 41, (i) => i * 15, { speedMps: 0.5 }));
+test.each([15, 60, 300])('a desk phone with vague fixes every %i s goes nowhere', (seconds) => {
+  // A spiral of fixes up to 125 m out, of which two thirds are within the 90 m that they claim.
+  const pings = series(96, (i) => {
+    const metres = (i * 47) % 126;
+    return at(i * seconds, metres * Math.sin(i * 2.4), { east: metres * Math.cos(i * 2.4), accuracyM: 90 });
+  });
+  expect(analyseRoute(pings)).toMatchObject({ distanceM: 0, stays: { length: 1 } });
+});
+
+test('a quick drive out and back is travel', () => {
+  const north = (i) => Math.max(0, 5 - Math.abs(i - 65)) * 90;
+  const { distanceM, stays } = analyseRoute(
+    series(130, (i) => at(i * 10, north(i), { speedMps: north(i) ? 9 : 0 })),
+  );
+  expect(distanceM).toBeCloseTo(900, 0);
+  expect(stays).toHaveLength(2);
+});
+
+test.each([10, 90])('a traffic jam is travel at an accuracy of %i m', (accuracyM) => {
+  const { distanceM, stays } = analyseRoute(every(30, 41, (i) => i * 15, { speedMps: 0.5, accuracyM }));
   expect(distanceM).toBeCloseTo(600, 1);
   expect(stays).toEqual([]);
 });

@@ -71,12 +71,18 @@ function advance(tip: Tip | null, to: LatLng): Tip {
   return { lat: to.lat, lng: to.lng, m: tip ? tip.m + distanceBetween(tip, to) : 0 };
 }
 
+/** How far from a centre this ping may lie and be at it. Indoors, a resting phone's vague fixes scatter widely. */
+function reachOf({ accuracyM, speedMps }: Ping): number {
+  const atRest = (speedMps ?? 0) < SPEED.knownFromMps;
+  return Math.max(STAY.radiusM, atRest ? STAY.scatterFactor * (accuracyM ?? 0) : 0);
+}
+
 function clusterFor(track: Track, ping: Ping): Cluster {
   const { here, left } = track;
   if (left) {
     const metres = distanceBetween(left, ping);
     track.left = stillOpen(left, ping, metres);
-    if (track.left && metres <= STAY.radiusM) {
+    if (track.left && metres <= reachOf(ping)) {
       track.left = null;
       const { lat, lng, from, to, count, entry } = left;
       return join({ lat, lng, from, to, count, entry }, ping);
@@ -84,7 +90,7 @@ function clusterFor(track: Track, ping: Ping): Cluster {
   }
   if (here) {
     const metres = distanceBetween(here, ping);
-    if (metres <= STAY.radiusM) return join(here, ping);
+    if (metres <= reachOf(ping)) return join(here, ping);
     track.left ??= stillOpen(here, ping, metres);
   }
   return { lat: ping.lat, lng: ping.lng, from: ping.t, to: ping.t, count: 1, entry: track.tip };
@@ -93,10 +99,11 @@ function clusterFor(track: Track, ping: Ping): Cluster {
 /**
  * The cluster, if a return to it would still be forgiven. While every ping is within its own accuracy of
  * the cluster, the person may never have left. Otherwise only a short excursion from a longer halt is
- * forgiven, so that laps on foot are not taken for one.
+ * forgiven, so that laps on foot are not taken for one, and never one that the phone says was driven.
  */
 function stillOpen(left: NonNullable<Track['left']>, ping: Ping, metres: number): Track['left'] {
-  if (!left.surely && metres <= STAY.radiusM + (ping.accuracyM ?? 0)) return left;
+  if (!left.surely && metres <= reachOf(ping) + (ping.accuracyM ?? 0)) return left;
+  if (metres > STAY.droveOffM && (ping.speedMps ?? 0) > SPEED.onFootMps) return null;
   if (ping.t - left.to > STAY.excursionMs || left.to - left.from < STAY.excursionMs) return null;
   return { ...left, surely: true };
 }

@@ -39,6 +39,10 @@ export const STAY = {
   radiusM: 60,
   shortestMs: 5 * MINUTE,
   excursionMs: 2 * MINUTE,
+  /** A phone this far off, and faster than on foot, has left. */
+  droveOffM: 200,
+  /** Over nine in ten fixes fall within this many times the accuracy that they claim. */
+  scatterFactor: 1.5,
 };
 
 export const MOVEMENT = {
