@@ -55,41 +55,49 @@ async function growFile() {
   onTestFinished(() => sql`drop table padding`.execute(server.app.db));
 }
 
-test.skipIf(onPostgres()).each(['small', 'large'])(
-  'a %s SQLite file and its log keep none of its text',
-  async (size) => {
-    if (size === 'large') await growFile();
-    const [doomed, neighbour] = [await busyCompany('vanishing'), await busyCompany('staying')];
-    const companies = [
-      { ...doomed, word: 'vanishing ' },
-      { ...neighbour, word: 'staying ' },
-    ];
-    // Rows that grow and shrink are moved between pages, which leaves stale copies of them.
-    await server.app.db.transaction().execute(async (db) => {
-      for (let row = 0; row < 6000; row += 1) {
-        const { key: companyKey, word } = companies[row % 2];
-        const name = `${(row * 7919) % 10_007} ${word}`;
-        const text = (salt) => ({ address: word.repeat(salt % 23), searchText: word.repeat(salt % 17) });
-        await db
-          .insertInto('customers')
-          .values({ id: `${size}${row}`, companyKey, name, sortName: name, tag: 'lead', ...text(row) })
-          .execute();
-        await db
-          .updateTable('customers')
-          .set(text(row * 31))
-          .where('id', '=', `${size}${row - 2 * (row % 499)}`)
-          .execute();
-      }
-    });
-    expect(filesHolding('vanishing')).not.toEqual([]);
-    const kept = await neighbour.rows();
-    await doomed.remove();
-    expect(await neighbour.rows()).toEqual(kept);
-    for (const text of ['vanishing', doomed.owner.email, doomed.manager.email])
-      expect(filesHolding(text)).toEqual([]);
-    expect(filesHolding('staying')).not.toEqual([]);
-  },
-);
+async function crashAfterLastRow({ owner, key }) {
+  const { db } = server.app;
+  await closeCompany(await findSession(db, owner.token, Date.now()), 'vanishing Ltd', Date.now());
+  while (await eraseStep(db, key));
+  await companyEraser(db).resume();
+}
+
+test.skipIf(onPostgres()).each([
+  ['small', 'at once', ({ remove }) => remove()],
+  ['small', 'after a crash', crashAfterLastRow],
+  ['large', 'at once', ({ remove }) => remove()],
+])('a %s SQLite file and its log keep none of its text, %s', async (size, _, erase) => {
+  if (size === 'large') await growFile();
+  const [doomed, neighbour] = [await busyCompany('vanishing'), await busyCompany('staying')];
+  const companies = [
+    { ...doomed, word: 'vanishing ' },
+    { ...neighbour, word: 'staying ' },
+  ];
+  // Rows that grow and shrink are moved between pages, which leaves stale copies of them.
+  await server.app.db.transaction().execute(async (db) => {
+    for (let row = 0; row < 6000; row += 1) {
+      const { key: companyKey, word } = companies[row % 2];
+      const name = `${(row * 7919) % 10_007} ${word}`;
+      const text = (salt) => ({ address: word.repeat(salt % 23), searchText: word.repeat(salt % 17) });
+      await db
+        .insertInto('customers')
+        .values({ id: `${doomed.key}/${row}`, companyKey, name, sortName: name, tag: 'lead', ...text(row) })
+        .execute();
+      await db
+        .updateTable('customers')
+        .set(text(row * 31))
+        .where('id', '=', `${doomed.key}/${row - 2 * (row % 499)}`)
+        .execute();
+    }
+  });
+  expect(filesHolding('vanishing')).not.toEqual([]);
+  const kept = await neighbour.rows();
+  await erase(doomed);
+  expect(await neighbour.rows()).toEqual(kept);
+  for (const text of ['vanishing', doomed.owner.email, doomed.manager.email])
+    expect(filesHolding(text)).toEqual([]);
+  expect(filesHolding('staying')).not.toEqual([]);
+});
 
 test.skipIf(onPostgres())(
   'a backup that is reading puts off emptying the log, and holds nothing up',

@@ -55,14 +55,19 @@ const ERASERS = Object.values({
 } satisfies Record<Exclude<CompanyTable, 'pings' | 'dayProgress'>, Eraser>);
 
 /**
- * Erases a little of a company, and tells whether any is left. Each step starts from the first table, since a
- * request that was already under way may have added a row.
+ * Erases a few of a company's records, and tells whether there were any. Each step starts from the first table,
+ * since a request that was already under way may have added a row.
  */
 export const eraseStep = (database: Database, companyKey: number) =>
   inTransaction(database, async (unscoped) => {
     const db = new CompanyDb(unscoped, companyKey);
     await db.lockCompany();
     for (const erase of ERASERS) if (await erase(db)) return true;
-    await unscoped.deleteFrom('companies').where('key', '=', companyKey).execute();
     return false;
+  });
+
+export const dropCompany = (database: Database, companyKey: number) =>
+  inTransaction(database, async (db) => {
+    while (await eraseStep(db, companyKey));
+    await db.deleteFrom('companies').where('key', '=', companyKey).execute();
   });

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import { invalid } from '../../http/errors';
 import { asOwner, type MemberCaller } from '../account/sessions';
-import { eraseStep } from './deletion-steps';
+import { dropCompany, eraseStep } from './deletion-steps';
 import { emptyLog, rewriteFile } from './deletion-traces';
 
 /** Long enough for other requests, and for another process that waits for the file, to get a turn. */
@@ -13,10 +13,11 @@ const PAUSE_MS = 2;
 /** Signs every member and phone out and frees the emails. From here on the company's erasure is certain. */
 export const closeCompany = (caller: MemberCaller, typedName: string, now: number): Promise<void> =>
   asOwner(caller, async (db) => {
-    const { name } = await db.company();
-    if (foldText(typedName) !== foldText(name))
+    const company = await db.company();
+    if (foldText(typedName) !== foldText(company.name))
       throw invalid('name', "Type the company's name as it is shown.");
-    await db.updateCompany().set({ deletedAt: now }).execute();
+    const settings = JSON.stringify({ ...company, name: '' });
+    await db.updateCompany().set({ deletedAt: now, settings }).execute();
     await db.delete('tokens').execute();
     await db
       .update('members')
@@ -36,6 +37,8 @@ export function companyEraser(db: Database) {
     }
     logIsClean = false;
     await rewriteFile(db);
+    // The nameless row goes last, since it is what tells a later run that the file is still to be rewritten.
+    await dropCompany(db, companyKey);
     logIsClean = await emptyLog(db);
   }
 
