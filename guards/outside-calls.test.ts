@@ -1,18 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative, sep } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { relative, sep } from 'node:path';
 import { expect, test } from 'vitest';
 import { inRoot } from '../scripts/lib/run.js';
+import { sourcesUnder } from './sources';
 
 const APP = inRoot('apps/manager');
-const NOT_SHIPPED = /^(node_modules|test|dist|android|ios|\..*)$|\.test\./;
-
-const sourcesUnder = (folder) =>
-  readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !NOT_SHIPPED.test(name))
-    .flatMap((entry) =>
-      entry.isDirectory() ? sourcesUnder(join(folder, entry.name)) : join(folder, entry.name),
-    )
-    .filter((file) => /\.[jt]sx?$/.test(file));
 
 const filesWith = (pattern) =>
   sourcesUnder(APP)
