@@ -3,10 +3,14 @@ import { LIMITS } from '@field-team-tracker/core/contract';
 import { DAY, MINUTE, toIso } from '@field-team-tracker/core/time';
 import { expect, test } from 'vitest';
 import { at, onPostgres, setNow, useServer } from '../support';
+import { apiRoutes, sendRequest, validRequest, withField } from '../support/requests';
+import { newWorld } from '../support/world';
 
 // The limits on files, customers and pings are tested with the imports and the pings.
 
 const server = useServer({ LATE_DATA_DAYS: '14' });
+const lenientServer = useServer();
+const LIMIT_FIELD = { part: 'querystring', name: 'limit' };
 const NOW = at('12:00');
 
 function expectRefusal({ status, body }, message, expected = 422) {
@@ -76,8 +80,25 @@ test.skipIf(onPostgres())('a day takes 500 visits', async () => {
   await expect(visit(shop.id, at('11:00'))).rejects.toThrow(/422 .*500 visits/);
 });
 
-test('a page holds 500 items, and a JSON body 1 MB', async () => {
+test('every list comes in pages of at most 500, but for those that the size of a team bounds', async () => {
+  const world = await newWorld(lenientServer);
+  const unpaged = [];
+  for (const route of apiRoutes(lenientServer.app).filter(({ method }) => method === 'GET')) {
+    const request = validRequest(route, world, { bare: true });
+    const read = (limit) =>
+      sendRequest(world.callers[route.usualCaller], route, withField(request, LIMIT_FIELD, limit));
+    const { body } = await read(1);
+    if (!body?.items) continue;
+    if (body.nextCursor === undefined) unpaged.push(route.name);
+    else {
+      expect(body.items, route.name).toHaveLength(1);
+      expectRefusal(await read(501), '500');
+    }
+  }
+  expect(unpaged).toEqual(['GET /live']);
+});
+
+test('a JSON body holds 1 MB', async () => {
   const owner = await server.newCompany();
-  expectRefusal(await owner.send('GET', '/customers?limit=501'), '500');
   expectRefusal(await owner.send('POST', '/customers', { name: 'x'.repeat(2 ** 20) }), '1 MB', 413);
 });

@@ -2,7 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { onPostgres, useServer } from '../support';
+import { onPostgres, openServer, useServer } from '../support';
 import { scratchFolder } from '../support/folders';
 import { startPostgres } from '../support/postgres';
 import { clientOf, useProgram } from './processes';
@@ -51,6 +51,14 @@ test.runIf(onPostgres())(
   },
   180_000,
 );
+
+// A kill leaves the system's cache to be written, so only a power cut would show this.
+test.skipIf(onPostgres())('SQLite syncs every commit', async () => {
+  const app = await openServer({ DATA_DIR: scratchFolder() });
+  onTestFinished(() => app.close());
+  const FULL = 2;
+  expect((await sql`pragma synchronous`.execute(app.db)).rows).toEqual([{ synchronous: FULL }]);
+});
 
 test.skipIf(onPostgres())('a full database gives 503, can still be read, and recovers', async () => {
   const owner = await server.newCompany();
