@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query } from '@tanstack/react-query';
 import { decodeEntry, encodeEntry } from './cache-entry';
+import { meansGone } from './errors';
 import { queryClient } from './query-client';
 import { keysUnder, readUnder, removeKeys } from './storage';
 
@@ -37,7 +38,8 @@ async function makeRoom() {
 }
 
 async function store(key: string, { queryKey, state }: Query) {
-  const text = encodeEntry({ queryKey, data: state.data, updatedAt: state.dataUpdatedAt });
+  const text =
+    !meansGone(state.error) && encodeEntry({ queryKey, data: state.data, updatedAt: state.dataUpdatedAt });
   if (!text) {
     stored.delete(key);
     return AsyncStorage.removeItem(key);
@@ -64,7 +66,9 @@ export async function openCache(uid: string) {
 
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (event.type !== 'updated') return;
+    const { action } = event;
+    if (action.type !== 'success' && !(action.type === 'error' && meansGone(action.error))) return;
     const key = prefix + event.query.queryHash;
     clearTimeout(timers.get(key));
     // A full disk costs only the offline copy, so the failure is not shown.

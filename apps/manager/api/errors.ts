@@ -48,5 +48,9 @@ export function toApiError({ response, config }: AxiosError): ApiError {
   return status === 413 ? new ApiError(t('connection.errors.tooLarge'), status) : new ForeignAnswer();
 }
 
+/** The server says that the record does not exist, or is not this member's to see. */
+export const meansGone = (error: unknown) =>
+  error instanceof ApiError && (error.status === 403 || error.status === 404);
+
 export const messageOf = (error: unknown): string =>
   error instanceof ApiError ? error.message : t('connection.errors.unexpected');

@@ -46,6 +46,20 @@ test('another company’s record shows the server’s message, and is asked for 
   expect(callsTo(`/employees/${id}`)).toHaveLength(1);
 });
 
+test('a record that turns out to be deleted is not kept for offline use', async () => {
+  const office = await newCompany();
+  const { id } = await office.addCustomer({ name: 'Corner Shop' });
+  const stored = async () => (await readUnder('cache.')).join();
+  await openApp('/probe', office, screenReading(reads.customer(id)));
+  await waitFor(async () => expect(await stored()).toContain('Corner Shop'));
+  await killApp();
+
+  await office.call('DELETE', `/customers/${id}`);
+  await startApp('/probe', screenReading(reads.customer(id)));
+  expect(await screen.findByText('This customer does not exist.')).toBeVisible();
+  await waitFor(async () => expect(await stored()).not.toContain('Corner Shop'));
+});
+
 test('a refused download gives the server’s message too', async () => {
   await openApp('/', await newCompany());
   const params = { from: '2027-01-02', to: '2027-01-01' };

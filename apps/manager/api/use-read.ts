@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery, type FetchStatus } from '
 import { useEffect, useMemo } from 'react';
 import { withEdits } from './edits/overlay';
 import { usePendingEdits } from './edits/queue-state';
-import { ApiError } from './errors';
+import { meansGone } from './errors';
 import { http } from './http';
 import { joinPages } from './pages';
 import { reads, type PagedRead, type Params, type Read, type ReadKey } from './reads';
@@ -49,8 +49,7 @@ function useResult<Data>(
   const key = JSON.stringify(queryKey);
   const data = useMemo(() => withEdits<Data>(JSON.parse(key), answer, edits), [key, answer, edits]);
   const awaitsCreation = edits.some(({ body }) => 'id' in body && queryKey[1].endsWith(`/${body.id}`));
-  const isGone =
-    error instanceof ApiError && (error.status === 403 || error.status === 404) && !awaitsCreation;
+  const isGone = meansGone(error) && !awaitsCreation;
   // With no connection the previous answer would stay for good, and pass for this one.
   const isStuck = isPlaceholderData && fetchStatus === 'paused';
   return {
