@@ -97,7 +97,13 @@ test('two tabs share one queue, and each edit is sent once', async ({ page, cont
   await retag(otherTab, 'Lost');
   await expect(shown(page, '2 edits waiting')).toBeVisible();
 
+  // The first edit stays on its way until both tabs are back online, so that both could send it.
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await context.route(`**/customers/${first.id}`, (route) => released.then(() => route.continue()));
   await context.unroute(isApi);
+  for (const tab of [page, otherTab]) await expect(shown(tab, BANNER)).toHaveCount(0);
+  release();
   for (const tab of [page, otherTab]) await expect(shown(tab, /Offline —|waiting/)).toHaveCount(0);
   expect(patches).toEqual([{ tag: 'active' }, { tag: 'lost' }]);
   await expect(shown(page, /^Active$/)).toBeVisible();
