@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '@field-team-tracker/core/time';
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { ApiError } from './errors';
 
 const READ_RETRIES = 2;
@@ -35,3 +35,8 @@ export const inAreas = (areas: readonly Area[]) => ({
 
 /** Reloads what is on screen from these areas, and the rest when it is next shown. */
 export const refreshAreas = (...areas: Area[]) => queryClient.invalidateQueries(inAreas(areas));
+
+/** A screen that throws on a cached answer never gets as far as reloading it. Offline, the answers are kept. */
+export function forgetUnshownAnswers() {
+  if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
+}

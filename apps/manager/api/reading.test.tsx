@@ -2,9 +2,22 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { LIMITS } from '@field-team-tracker/core/contract';
 import { MINUTE } from '@field-team-tracker/core/time';
+import { router } from 'expo-router';
 import { http, reads, serverNow, useRead } from '@/api';
 import { QueryView, Screen, Text } from '@/components';
-import { killApp, minutesAgo, network, newCompany, openApp, press, screen, startApp, waitFor } from '@/test';
+import {
+  act,
+  killApp,
+  minutesAgo,
+  network,
+  newCompany,
+  openApp,
+  press,
+  screen,
+  startApp,
+  untilAt,
+  waitFor,
+} from '@/test';
 import { answerWith } from '@/test/roll';
 import { openCache } from './cache-storage';
 import { queryClient } from './query-client';
@@ -152,5 +165,24 @@ test('a screen that throws shows a retry view, and recovers', async () => {
   broken = false;
   await press('Try again');
   await waitFor(() => expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen());
+  silence.mockRestore();
+});
+
+test('trying again asks the server anew, since a cached answer may be what broke the screen', async () => {
+  const silence = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const office = await newCompany();
+  const { id } = await office.addCustomer({ name: 'Unshowable' });
+  function Fragile() {
+    const name = useRead(reads.customer(id)).data?.name;
+    if (name === 'Unshowable') throw new Error('Broken');
+    return <Text>{name}</Text>;
+  }
+  await openApp('/reports/fragile', office, { './(app)/(tabs)/reports/fragile.tsx': Fragile });
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+  await office.call('PATCH', `/customers/${id}`, { name: 'Mended' });
+  await press('Try again');
+  await untilAt('/reports');
+  act(() => router.push('/reports/fragile'));
+  expect(await screen.findByText('Mended')).toBeVisible();
   silence.mockRestore();
 });

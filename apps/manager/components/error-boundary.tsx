@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { ScrollView } from 'react-native';
+import { forgetUnshownAnswers } from '@/api/query-client';
 import { useTranslation } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { EmptyState } from './empty-state';
@@ -8,6 +9,10 @@ import { EmptyState } from './empty-state';
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  function tryAgain() {
+    forgetUnshownAnswers();
+    void retry();
+  }
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <EmptyState
@@ -15,7 +20,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
         tone="danger"
         title={t('common.crashed.title')}
         message={t('common.crashed.message')}
-        action={{ label: t('common.retry'), icon: 'refresh-outline', onPress: () => void retry() }}
+        action={{ label: t('common.retry'), icon: 'refresh-outline', onPress: tryAgain }}
       />
     </ScrollView>
   );
