@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -24,10 +24,17 @@ function switchToWal(file: Sqlite.Database, tries = 5): void {
   }
 }
 
+/** Left to make the file, SQLite would let every user of the machine read it. Its log takes the file's mode. */
+function privateFileIn(folder: string): string {
+  const path = sqliteFileIn(folder);
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  if (!existsSync(path)) appendFileSync(path, '', { mode: 0o600 });
+  return path;
+}
+
 function openFile(folder: string): Sqlite.Database {
   try {
-    if (folder !== IN_MEMORY) mkdirSync(folder, { recursive: true, mode: 0o700 });
-    const file = new Sqlite(folder === IN_MEMORY ? IN_MEMORY : sqliteFileIn(folder), { timeout: 10_000 });
+    const file = new Sqlite(folder === IN_MEMORY ? IN_MEMORY : privateFileIn(folder), { timeout: 10_000 });
     // Each ping in a commit changes two pages of its own. Small pages mean less to sync, and a long log lets
     // one copy back into the file serve many changes to a page.
     file.pragma('page_size = 2048');

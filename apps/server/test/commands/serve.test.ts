@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { FROM_SOURCE, startServer } from '../../../../scripts/lib/start-server.js';
@@ -21,6 +21,13 @@ test('what was saved is there after a restart', async () => {
 
   const second = await serve(settings);
   expect(await officeOf(second.url, office).call('GET', `/employees/${id}`)).toMatchObject({ code: 'T1' });
+});
+
+test("only the server's user can read the database and its log", async () => {
+  const DATA_DIR = scratchFolder();
+  await serve({ DATA_DIR });
+  const modes = readdirSync(DATA_DIR).map((file) => statSync(join(DATA_DIR, file)).mode & 0o777);
+  expect(modes).toEqual([0o600, 0o600, 0o600]);
 });
 
 test('a port in use is told in one line', async () => {
