@@ -37,7 +37,7 @@ test.each([26, 30])('a place of rank %i is a result', async (rank) => {
   answer = ranked(rank);
   expect(await geocode(ADDRESS)).toEqual({ lat: 53.7997, lng: -1.5492 });
   expect(asked.map((url) => [url.pathname, Object.fromEntries(url.searchParams)])).toEqual([
-    ['/nominatim/search', { q: ADDRESS, format: 'jsonv2', limit: '1' }],
+    ['/nominatim/search', { q: ADDRESS, format: 'jsonv2', limit: '5' }],
   ]);
 });
 
@@ -48,6 +48,16 @@ test.each([
 ])('%s is no result', async (_, reply) => {
   answer = reply;
   expect([await geocode(ADDRESS), logged]).toEqual([null, []]);
+});
+
+test.each([
+  ['the same number in another town', { lat: '51.5072', place_rank: 30 }, null],
+  ['a shop in the same building', { lat: '53.7999', place_rank: 30 }, { lat: 53.7997, lng: -1.5492 }],
+  ['only the street’s name elsewhere', { lat: '51.5072', place_rank: 26 }, { lat: 53.7997, lng: -1.5492 }],
+])('a house that is followed by %s', async (_, second, result) => {
+  const house = { lat: '53.7997', lon: '-1.5492', place_rank: 30 };
+  answer = (response) => response.end(JSON.stringify([house, { ...house, ...second }]));
+  expect(await geocode('1 High St')).toEqual(result);
 });
 
 test.each([
