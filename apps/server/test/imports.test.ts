@@ -58,6 +58,19 @@ test("every column is stored and searchable, and only this company's records cou
   });
 });
 
+test('a customer of a deactivated employee is imported with a warning', async () => {
+  const company = await server.newCompany();
+  await company.post('/employees', { name: 'Left', phone: '+442079460018', code: 'E1', active: false });
+  expect((await upload(company, 'customers', 'name,assignee_code\nShop,e1\nShop,E1')).body).toMatchObject({
+    imported: 2,
+    warnings: [
+      { row: 2, reason: expect.stringMatching(/deactivated/) },
+      { row: 3, reason: expect.stringMatching(/deactivated/) },
+      { row: 3, reason: expect.stringMatching(/Duplicate/) },
+    ],
+  });
+});
+
 test('confirming several times imports once', async () => {
   const company = await server.newCompany();
   await upload(company, 'customers', 'name\nShop', 'importId=a&dryRun=true');

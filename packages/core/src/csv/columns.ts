@@ -1,7 +1,7 @@
 import { IMPORT_FIELDS, type ImportField, type ImportKind } from '../contract';
 import { CsvError, quoted } from './errors';
 import type { FieldCounter } from './header';
-import { HEADER_KEYS, headerKey, JOINED_COLUMNS } from './header-names';
+import { HEADER_KEYS, headerKey, JOINED_COLUMNS, LOCALITY_KEYS, PHONE_KEYS } from './header-names';
 
 const LABEL_LENGTH = 60;
 
@@ -37,6 +37,14 @@ function joinedColumns(columns: Column[]) {
   });
 }
 
+/** Contact lists have a column for each kind of phone, and most rows fill only one. */
+function anyPhoneColumn(columns: Column[]): Column[] {
+  const phones = PHONE_KEYS.flatMap((key) => columns.find((column) => column.key === key) ?? []);
+  if (phones.length < 2) return [];
+  const label = phones.map((column) => column.label).join(' or ');
+  return [{ label, key: 'any-phone', indexes: phones.flatMap((column) => column.indexes) }];
+}
+
 export function listColumns(header: string[]): Column[] {
   const taken = new Set<string>();
   const columns = header.map((text, index) => {
@@ -46,7 +54,7 @@ export function listColumns(header: string[]): Column[] {
     taken.add(label);
     return { label, key: headerKey(text), indexes: [index] };
   });
-  return [...columns, ...joinedColumns(columns)];
+  return [...columns, ...joinedColumns(columns), ...anyPhoneColumn(columns)];
 }
 
 function chosenColumn(columns: Column[], field: ImportField, label: string) {
@@ -63,7 +71,10 @@ export function mapColumns(kind: ImportKind, columns: Column[], chosen: ChosenCo
   for (const field of IMPORT_FIELDS[kind]) {
     if (chosen[field]) mapped.set(field, chosenColumn(columns, field, chosen[field]));
   }
-  const left = columns.filter((column) => ![...mapped.values()].includes(column));
+  const hasLocality = columns.some(({ key }) => LOCALITY_KEYS.includes(key));
+  const left = columns.filter(
+    (column) => ![...mapped.values()].includes(column) && !(hasLocality && column.key === 'address'),
+  );
   for (const field of IMPORT_FIELDS[kind]) {
     if (chosen[field] !== undefined) continue;
     const guess = HEADER_KEYS[kind][field]?.flatMap((key) => left.filter((column) => column.key === key))[0];

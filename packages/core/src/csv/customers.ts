@@ -61,19 +61,25 @@ interface Identity {
 
 const identityKey = ({ name, phone }: Identity) => `${phone ?? ''} ${foldText(name)}`;
 
-/** Skips rows whose assignee is unknown, and warns of customers that are there twice. */
+/** Skips rows whose assignee is unknown, and warns of deactivated assignees and of duplicates. */
 export function reviewCustomers(
   draft: Draft<CustomerValues>,
-  company: { employeeCodes: string[]; customers: Identity[] },
+  company: { employees: { code: string; active: boolean }[]; customers: Identity[] },
 ) {
-  const codes = new Set(company.employeeCodes.map(foldCode));
+  const employees = new Map(company.employees.map((employee) => [foldCode(employee.code), employee]));
   const twins = new Map(company.customers.map((customer) => [identityKey(customer), 'an existing customer']));
 
-  return review(draft, (values, row) => {
-    const code = values.assignee_code;
-    if (code && !codes.has(foldCode(code))) {
-      return { skip: `Assignee code ${quoted(code)}: No employee has this code.` };
-    }
+  const assigned = review(draft, ({ assignee_code: code }) => {
+    if (!code) return undefined;
+    const assignee = employees.get(foldCode(code));
+    if (!assignee) return { skip: `Assignee code ${quoted(code)}: No employee has this code.` };
+    if (assignee.active) return undefined;
+    return {
+      warn: `Assignee code ${quoted(code)}: This employee is deactivated, so no phone lists the customer.`,
+    };
+  });
+
+  return review(assigned, (values, row) => {
     const key = identityKey(values);
     const twin = twins.get(key);
     if (twin) return { warn: `Duplicate: the same name and phone as ${twin}.` };

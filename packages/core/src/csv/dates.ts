@@ -9,8 +9,8 @@ const TIME_OF_DAY = /(t|,? )\d{1,2}:\d\d[\d:.]* ?([ap]m)? ?(z|utc|[+-]\d\d(:?\d\
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const WRITE_IT = 'Write the date as YYYY-MM-DD.';
 
-type Order = 'dayFirst' | 'monthFirst';
-/** The date under each order of day and month in which the text is a date at all. */
+type Order = 'dayFirst' | 'monthFirst' | 'shortYearFirst';
+/** The date under each order of its parts in which the text is a date at all. */
 type Readings = Partial<Record<Order, string>>;
 
 function toDate(year: string, month: string, day: string) {
@@ -41,7 +41,11 @@ function readings(text: string): Readings {
   if (/^\d{4}$/.test(first)) return certain(toDate(first, second, third));
   if (/^[a-z]/.test(first)) return certain(toDate(third, first, second));
   if (/^[a-z]/.test(second)) return certain(toDate(third, second, first));
-  return { dayFirst: toDate(third, second, first), monthFirst: toDate(third, first, second) };
+  return {
+    dayFirst: toDate(third, second, first),
+    monthFirst: toDate(third, first, second),
+    shortYearFirst: toDate(first, second, third),
+  };
 }
 
 /** Reads the dates of one column. 03/04/2027 is read only when the column's other dates prove one order. */
@@ -50,9 +54,13 @@ export function dateReader(column: string[]) {
   const all = [...known.values()];
   const provesDayFirst = all.some((each) => each.dayFirst && !each.monthFirst);
   const provesMonthFirst = all.some((each) => each.monthFirst && !each.dayFirst);
+  const mayBeYearFirst = all.some((each) => each.shortYearFirst && !each.dayFirst);
 
   return (text: string): string | CellProblem => {
-    const { dayFirst, monthFirst } = known.get(text) ?? {};
+    const { dayFirst, monthFirst, shortYearFirst } = known.get(text) ?? {};
+    if (shortYearFirst && mayBeYearFirst) {
+      return new CellProblem(`The day and year could be either way round. ${WRITE_IT}`);
+    }
     if (dayFirst && monthFirst && dayFirst !== monthFirst) {
       if (provesDayFirst !== provesMonthFirst) return provesDayFirst ? dayFirst : monthFirst;
       return new CellProblem(`The day and month could be either way round. ${WRITE_IT}`);

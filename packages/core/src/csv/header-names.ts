@@ -9,6 +9,13 @@ export const headerKey = (header: string) =>
 
 const keys = (names: string) => names.split(', ').map(headerKey);
 
+const AREA = keys('area, locality');
+const TOWN = keys('city, town');
+const POSTCODE = keys('postcode, postal code, zip, zip code, pin code');
+
+/** Beside one of these, a column headed "address" holds only the street. */
+export const LOCALITY_KEYS = [...AREA, ...TOWN, ...POSTCODE];
+
 /** Values that other programs split over columns. The first part and one more must be present. */
 export const JOINED_COLUMNS = [
   {
@@ -24,18 +31,21 @@ export const JOINED_COLUMNS = [
     parts: [
       keys('address, street, street address, address 1, address line 1'),
       keys('address 2, address line 2'),
-      keys('city, town'),
+      AREA,
+      TOWN,
       keys('state, region, province, county'),
-      keys('postcode, postal code, zip, zip code, pin code'),
+      POSTCODE,
       keys('country'),
     ],
   },
 ];
 
-const PHONE = keys(
+export const PHONE_KEYS = keys(
   'phone, phone number, phone no, mobile, mobile number, mobile no, mobile phone, cell, cell phone, telephone, ' +
-    'telephone number, tel, contact number, contact no, work phone, phone work, business phone, phone 1, home phone',
+    'telephone number, tel, contact number, contact no, work phone, phone work, business phone, phone 1, ' +
+    'phone 2, home phone, phone home, other phone, phone other',
 );
+const PHONE = ['any-phone', ...PHONE_KEYS];
 
 /** The headers that each field is guessed from, the surest first. */
 export const HEADER_KEYS: Record<ImportKind, Partial<Record<ImportField, string[]>>> = {

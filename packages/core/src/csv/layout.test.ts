@@ -77,6 +77,24 @@ describe('columns', () => {
     expect(customersIn('name,status\nAcme,warm').values).toMatchObject([{ tag: 'lead' }]);
   });
 
+  test('an address keeps the town that has a column of its own, once', () => {
+    const file = 'Name,Address,City,Postcode\nA,1 Leeds Rd,Leeds,LS1 4AP\nB,"2 Mill Lane, York",York,';
+    expect(customersIn(file).values).toMatchObject([
+      { address: '1 Leeds Rd, Leeds, LS1 4AP' },
+      { address: '2 Mill Lane, York' },
+    ]);
+    expect(customersIn('name,address,area\nA,5 Hill Rd,Bandra').values[0].address).toBe('5 Hill Rd, Bandra');
+    expect(customersIn('name,address,region\nA,5 Hill Rd,Sales 2').values[0].address).toBe('5 Hill Rd');
+  });
+
+  test('of several phone columns, each row takes the first that is filled', () => {
+    const file = 'Name,Mobile,Phone\nA,07400 123456,020 7946 0018\nB,07400 123457,N/A\nC,,';
+    const phones = (options) => customersIn(file, options).values.map(({ phone }) => phone);
+    expect(customersIn(file).layout.mapping.phone).toBe('Phone or Mobile');
+    expect(phones()).toEqual(['+442079460018', '+447400123457', null]);
+    expect(phones({ chosen: { phone: 'Phone' } })).toEqual(['+442079460018', null, null]);
+  });
+
   test('a file may have one column', () => {
     expect(customersIn('Our list\nname\nAcme\nCustomer').values).toMatchObject([
       { name: 'Acme' },

@@ -39,6 +39,12 @@ describe('dates', () => {
   ])('the first of %j is skipped', (dates, reason) => {
     expect(followUps(...dates).skipped).toEqual([{ row: 2, reason: expect.stringMatching(reason) }]);
   });
+
+  test('a short year that the column shows may come first is not taken for the day', () => {
+    const { values, skipped } = followUps('27-03-25', '27-03-04');
+    expect(values).toEqual([]);
+    expect(skipped).toEqual([2, 3].map((row) => ({ row, reason: expect.stringMatching(/day and year/) })));
+  });
 });
 
 describe('digits that are both a national number and a foreign one', () => {
@@ -99,7 +105,10 @@ describe('customers', () => {
     const draft = customersIn(
       'name,phone,assignee_code\nCafé,020 7946 0018,e1\nBeta,,\nbeta,,\nBeta,020 7946 0018 x12,\nGamma,,E9',
     );
-    const company = { employeeCodes: ['E1'], customers: [{ name: 'CAFE', phone: '+442079460018' }] };
+    const company = {
+      employees: [{ code: 'E1', active: true }],
+      customers: [{ name: 'CAFE', phone: '+442079460018' }],
+    };
     expect(summarise(reviewCustomers(draft, company), 0)).toMatchObject({
       valid: 4,
       skipped: [{ row: 6, reason: expect.stringMatching(/No employee/) }],

@@ -41,10 +41,20 @@ const unguard = (cell: string) => cell.replace(/^'(?=[=+\-@\t\n]|[\d ]+$)/, '').
 
 const UNTIDY = /[^\S ]|\u200b| {2}|^ |[ ,]$/;
 
-function textOf(cells: string[], field: ImportField, { indexes }: Column) {
+/** Of several phones the first is used, and an address does not get its town twice. */
+function partsOf(cells: string[], field: ImportField, { indexes }: Column) {
+  const parts = indexes.map((index) => unguard(cells[index] ?? ''));
+  if (parts.length === 1 || field === 'name') return parts;
+  if (field === 'phone') return parts.filter((part) => part && !NO_VALUE.test(part)).slice(0, 1);
+  const [first = '', ...rest] = parts;
+  const named = first.split(/[,\n]/).map((piece) => piece.trim());
+  return [first, ...rest.filter((part) => !named.includes(part))];
+}
+
+function textOf(cells: string[], field: ImportField, column: Column) {
   const hasValue = (line: string) =>
     line !== '' && (field === 'name' || field === 'code' || !NO_VALUE.test(line));
-  const joined = indexes.map((index) => unguard(cells[index] ?? '')).join('\n');
+  const joined = partsOf(cells, field, column).join('\n');
   if (!UNTIDY.test(joined)) return hasValue(joined) ? joined : '';
 
   return joined

@@ -32,8 +32,9 @@ export const customerImporter: Importer<CustomerValues> = {
   read: readCustomers,
   async review(db, draft) {
     const names = draft.rows.map(({ values }) => values.name);
+    const employees = await listEmployeeCodes(db);
     return reviewCustomers(draft, {
-      employeeCodes: (await listEmployeeCodes(db)).map(({ codeKey }) => codeKey),
+      employees: employees.map(({ codeKey, active }) => ({ code: codeKey, active: active === 1 })),
       customers: await findCustomersNamed(db, names),
     });
   },

@@ -2,7 +2,7 @@ import type { ImportKind, ImportResult } from '@field-team-tracker/core/contract
 import type { CompanyDb } from '../../db/company-db';
 
 export const listEmployeeCodes = (db: CompanyDb) =>
-  db.select('employees').select(['key', 'codeKey']).execute();
+  db.select('employees').select(['key', 'codeKey', 'active']).execute();
 
 export async function findImport(db: CompanyDb, kind: ImportKind, importId: string) {
   const row = await db
