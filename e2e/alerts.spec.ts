@@ -28,7 +28,7 @@ async function nextRound(page) {
   // The jump would time out a font that is still loading.
   await page.waitForLoadState('networkidle');
   await page.evaluate(() => document.fonts.ready.then(() => undefined));
-  const collected = page.waitForResponse('**/alerts/collect');
+  const collected = page.waitForResponse('**/alerts/collect?*');
   await page.clock.fastForward(30_000);
   await collected;
 }
@@ -89,7 +89,7 @@ test('only the Alerts screen asks, and a refusal shows until it is undone', asyn
 
   await page.getByRole('button', { name: 'Alerts' }).click();
   await expect(page.getByText('Alerts off in system settings')).toBeVisible();
-  await expect(page.getByText(/A closed app is not woken/)).toBeVisible();
+  await expect(page.getByText(/only while the app is open/)).toBeVisible();
   await page.evaluate(() => {
     Notification.permission = 'granted';
     dispatchEvent(new Event('focus'));

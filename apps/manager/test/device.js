@@ -59,7 +59,14 @@ jest.mock('expo-notifications', () => {
   const listeners = new Set();
   const tray = {
     reset: () =>
-      Object.assign(tray, { status: 'undetermined', answer: 'granted', prompts: 0, shown: [], last: null }),
+      Object.assign(tray, {
+        status: 'undetermined',
+        answer: 'granted',
+        prompts: 0,
+        shown: [],
+        last: null,
+        channel: null,
+      }),
     tap(request) {
       tray.last = { notification: { request } };
       listeners.forEach((listener) => listener(tray.last));
@@ -68,13 +75,14 @@ jest.mock('expo-notifications', () => {
   tray.reset();
   return {
     tray,
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { NONE: 2, HIGH: 6 },
     getPermissionsAsync: async () => ({ status: tray.status }),
     async requestPermissionsAsync() {
       if (tray.status === 'undetermined')
         Object.assign(tray, { status: tray.answer, prompts: tray.prompts + 1 });
       return { status: tray.status };
     },
+    getNotificationChannelAsync: async () => tray.channel,
     setNotificationChannelAsync: async () => null,
     setNotificationHandler: () => undefined,
     scheduleNotificationAsync: async (request) => void tray.shown.push(request),

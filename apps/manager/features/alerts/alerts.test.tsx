@@ -1,5 +1,5 @@
 import { isRunningInExpoGo } from 'expo';
-import { tray } from 'expo-notifications';
+import { AndroidImportance, tray } from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { collectAlerts, emitAlert } from '@/platform/push';
 import {
@@ -55,6 +55,14 @@ describe('the Alerts screen', () => {
     const [, onAppState] = AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change');
     await act(async () => onAppState('active'));
     expect(screen.queryByText('Alerts off in system settings')).toBeNull();
+  });
+
+  test('takes a channel that was turned off on Android for a refusal, and alerts then show in the app', async () => {
+    Object.assign(tray, { status: 'granted', channel: { importance: AndroidImportance.NONE } });
+    await openApp('/more/alerts', await newCompany());
+    await act(async () => emitAlert(alertOf('offline')));
+    const inApp = screen.queryAllByText(/^(Alerts off in system settings|Title of offline)$/);
+    expect([inApp.length, tray.shown.length]).toEqual(Platform.OS === 'android' ? [2, 0] : [0, 1]);
   });
 
   test('leaves the library alone in Expo Go on Android, where loading it throws', async () => {

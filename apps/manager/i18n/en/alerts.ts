@@ -1,6 +1,6 @@
 export const alerts = {
   title: 'Alerts',
-  whileRunning: 'Alerts arrive only while the app is running. A closed app is not woken.',
+  whileRunning: 'Alerts arrive only while the app is open. On a phone, it must be on screen.',
   kindsTitle: 'Tell me when',
   kinds: {
     offline: { label: 'Someone goes offline', description: 'At most once a day for each person' },

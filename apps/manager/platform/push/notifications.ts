@@ -1,6 +1,6 @@
 import { alertSchema } from '@field-team-tracker/core/contract';
 import { isRunningInExpoGo } from 'expo';
-import type { NotificationPermissionsStatus, NotificationResponse } from 'expo-notifications';
+import type { NotificationResponse } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '@/i18n';
 import type { Permission, SystemNotifications } from './types';
@@ -15,6 +15,7 @@ type LocalNotifications = Pick<
   | 'clearLastNotificationResponse'
   | 'dismissAllNotificationsAsync'
   | 'getLastNotificationResponse'
+  | 'getNotificationChannelAsync'
   | 'getPermissionsAsync'
   | 'requestPermissionsAsync'
   | 'scheduleNotificationAsync'
@@ -39,16 +40,24 @@ async function openChannel(library: LocalNotifications) {
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', undetermined: 'unasked' } as const;
 
-const toPermission = (answer?: NotificationPermissionsStatus): Permission =>
-  answer ? PERMISSIONS[answer.status] : 'unavailable';
+async function readPermission(): Promise<Permission> {
+  const library = load();
+  if (!library) return 'unavailable';
+  // Android keeps the permission when only the channel is turned off, and drops its notifications silently.
+  const channel =
+    Platform.OS === 'android' ? await library.getNotificationChannelAsync(ANDROID_CHANNEL) : null;
+  if (channel?.importance === library.AndroidImportance.NONE) return 'denied';
+  return PERMISSIONS[(await library.getPermissionsAsync()).status];
+}
 
 export const notifications: SystemNotifications = {
-  readPermission: async () => toPermission(await load()?.getPermissionsAsync()),
+  readPermission,
 
   async requestPermission() {
     const library = load();
     if (library) await openChannel(library);
-    return toPermission(await library?.requestPermissionsAsync());
+    await library?.requestPermissionsAsync();
+    return readPermission();
   },
 
   async show(alert) {
