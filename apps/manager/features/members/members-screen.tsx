@@ -12,6 +12,10 @@ export function MembersScreen() {
   const isOwner = useMember().role === 'owner';
   const members = usePagedRead(reads.members());
   const invite = useOnlineAction(async () => (await http.post<OneUseCode>('/members/invites', {})).data);
+  const closeInvite = () => {
+    invite.reset();
+    void refreshAreas('members');
+  };
   return (
     <Screen
       variant="plain"
@@ -43,7 +47,7 @@ export function MembersScreen() {
           />
         )}
       </QueryView>
-      {invite.result && <InviteSheet invite={invite.result} onClose={invite.reset} />}
+      {invite.result && <InviteSheet invite={invite.result} onClose={closeInvite} />}
     </Screen>
   );
 }

@@ -11,6 +11,17 @@ test('an owner shares an invite, with the address that a new phone needs', async
   expect(share.mock.calls[0][0].message).toMatch(new RegExp(`${serverUrl}.*${code}$`));
 });
 
+test('someone who joins while the invite is on screen is listed once it is closed', async () => {
+  const company = await newCompany();
+  await openApp('/more/members', company);
+  await screen.findByText('Test Owner');
+  await press('Invite a manager');
+  await screen.findByTestId('invite-code');
+  await addManager(serverUrl, company, 'Mia Chen');
+  await press('Close');
+  expect(await screen.findByText('Mia Chen')).toBeVisible();
+});
+
 test('an owner removes a manager only after confirming', async () => {
   const company = await newCompany();
   const manager = await addManager(serverUrl, company, 'Mia Chen');
