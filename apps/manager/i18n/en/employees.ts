@@ -43,7 +43,7 @@ export const employees = {
     confirm: 'Deactivate',
     title: 'Deactivate {{name}}?',
     message:
-      'They leave Team, an open work day ends, and their phone is unpaired. Past days stay in reports.',
+      'They leave Team, an open work day ends, and their phone is unpaired. Past days stay in reports. Reassign their customers, or no phone will list them.',
     done: 'Employee deactivated',
   },
   reactivate: {
