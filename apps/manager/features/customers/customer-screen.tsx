@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reads, refreshAreas, usePagedRead, useRead } from '@/api';
 import { QueryView, Screen, type HeaderAction } from '@/components';
@@ -28,6 +29,11 @@ export function CustomerScreen() {
   const { page, content, note, follow } = useScrollToNote(
     [visits, notes].every(({ data, fetchStatus }) => data || fetchStatus !== 'fetching'),
   );
+  // The notes go first, or an unsent reply would ask to keep the screen open.
+  const [deleted, setDeleted] = useState(false);
+  useEffect(() => {
+    if (deleted) goBack();
+  }, [deleted, goBack]);
   const edit: HeaderAction = {
     icon: 'create-outline',
     label: t('customers.edit'),
@@ -63,6 +69,7 @@ export function CustomerScreen() {
               moreLabel={t('notes.more')}
             >
               {(items) =>
+                !deleted &&
                 items.map((item) => (
                   <View key={item.id} ref={item.id === noteId ? note : undefined} collapsable={false}>
                     <NoteCard note={item} highlighted={item.id === noteId} />
@@ -71,7 +78,7 @@ export function CustomerScreen() {
               }
             </PagedSection>
             <View style={styles.apart}>
-              <DeleteButton kind="customers" record={customer} onDeleted={goBack} />
+              <DeleteButton kind="customers" record={customer} onDeleted={() => setDeleted(true)} />
             </View>
           </View>
         )}

@@ -35,6 +35,16 @@ test('a reply of over 1,000 characters is refused and kept', async () => {
   expect(await stored()).toMatchObject({ reply: null, status: 'open' });
 });
 
+test('an unsent reply does not hold the screen of a customer that was just deleted', async () => {
+  const { company, path } = await flagNote();
+  await openApp(path, company);
+  await fill({ Reply: 'Offer 5%' });
+  await press('Delete customer');
+  await press('Delete');
+  expect(await screen.findByText('No customers yet')).toBeVisible();
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+});
+
 test('a note seen in Reviews is answered offline', async () => {
   const { company, stored } = await flagNote();
   await openApp('/customers', company);
