@@ -102,6 +102,16 @@ test('an address with no result gets its pin from the map', async ({ page, compa
   expect(saved.lat).toBeLessThan(north(2000).lat);
 });
 
+test('with no streets to show, saving an unknown address asks for coordinates', async ({ page, openApp }) => {
+  await openApp('/customer/new');
+  await page.getByLabel('Name', { exact: true }).fill('Corner Shop');
+  await page.getByLabel('Address', { exact: true }).fill('Behind the old mill');
+  await button(page, 'Save').click();
+  await button(page, 'Enter coordinates').click();
+  await expect(page.getByLabel('Coordinates', { exact: true })).toBeFocused();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('visits are listed newest first, and stay when the customer is deleted', async ({
   page,
   company,

@@ -17,7 +17,7 @@ import {
   useDiscardGuard,
 } from '@/components';
 import { PhoneField } from '@/features/phone/phone-field';
-import { useTranslation } from '@/i18n';
+import { t, useTranslation } from '@/i18n';
 import { customerDefaults, customerFormSchema, type CustomerValues } from './customer-form';
 import { PinSection } from './pin-section';
 import { tagOptions } from './tags';
@@ -45,6 +45,12 @@ function saveCustomer(values: CustomerValues, before?: Customer) {
   if (!before) return saveEdit({ kind: 'addCustomer', body: values });
   const body = changedFields(before, values);
   return saveEdit({ kind: 'changeCustomer', id: before.id, subject: values.name, body });
+}
+
+/** A visit is judged only once, so a wrong pin counts against the employee for good. */
+function earlierVisitsNote(customer?: Customer) {
+  if (!customer?.lastVisitAt) return undefined;
+  return t(customer.lat === null ? 'customers.pin.judgesEarlier' : 'customers.pin.judgesLater');
 }
 
 function CustomerFormScreen({ customer }: { customer?: Customer }) {
@@ -100,7 +106,7 @@ function CustomerFormScreen({ customer }: { customer?: Customer }) {
         noneLabel={t('customers.unassigned')}
       />
       <FormDateField control={control} name="followUpDate" label={t('customers.fields.followUp')} clearable />
-      <Card title={t('customers.pin.title')}>
+      <Card title={t('customers.pin.title')} description={earlierVisitsNote(customer)}>
         <FormTextField
           control={control}
           name="address"

@@ -1,5 +1,5 @@
 import { nativeMap, phone } from '@/test/native-maps';
-import { fill, fireEvent, network, newCompany, openApp, press, screen, waitFor } from '@/test';
+import { fill, fireEvent, minutesAgo, network, newCompany, openApp, press, screen, waitFor } from '@/test';
 
 const SHOP = {
   name: 'Corner Shop',
@@ -113,6 +113,19 @@ test('a changed address keeps its old pin only when told to', async () => {
   await press('Save');
   await press('Keep pin and save');
   expect(await savedBody()).toEqual({ address: '9 Mill Lane, York' });
+});
+
+test.each([
+  ['a first pin', { lat: null, lng: null }, /will be judged by it, and only once/],
+  ['a moved pin', {}, /Earlier visits keep their result/],
+])('the form says what %s does to earlier visits', async (_, pin, notice) => {
+  const company = await newCompany();
+  const { id } = await company.addCustomer({ ...SHOP, ...pin });
+  const asha = await company.hire('Asha Rao');
+  await asha.startDay(minutesAgo(30));
+  await asha.reportVisit({ customerId: id, arriveAt: minutesAgo(20), leaveAt: minutesAgo(10) });
+  await openApp(`/customer/${id}/edit`, company);
+  expect(await screen.findByText(notice)).toBeVisible();
 });
 
 test('a customer seen only in the list is opened and edited offline', async () => {

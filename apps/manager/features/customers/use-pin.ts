@@ -9,14 +9,15 @@ import { confirm, dialogGone } from '@/components';
 import { t } from '@/i18n';
 import { canShowMap } from '@/platform/map';
 import { formatPin, type CustomerForm, type CustomerValues } from './customer-form';
+import { useHasStreets } from './use-has-streets';
 
-const ask = (question: 'askKeep' | 'askMissing') =>
+const ask = (question: 'askKeep' | 'askMissing', otherwise: 'change' | 'drop' | 'enter') =>
   confirm({
     icon: 'location-outline',
     title: t(`customers.pin.${question}.title`),
     message: t(`customers.pin.${question}.message`),
     confirmLabel: t(`customers.pin.${question}.confirm`),
-    cancelLabel: t(`customers.pin.${question}.cancel`),
+    cancelLabel: t(`customers.pin.${otherwise}`),
   });
 
 /** Keeps the form's pin and its address in step. */
@@ -28,6 +29,7 @@ export function usePin(form: CustomerForm) {
   const [decidedFor, setDecidedFor] = useState(address);
   const [miss, setMiss] = useState<{ address: string; message: string }>();
   const [placing, setPlacing] = useState(false);
+  const canDrop = useHasStreets() && canShowMap();
   const geocoding = useOnlineAction(
     async (request: { address: string }) => (await http.post<GeocodeAnswer>('/geocode', request)).data.result,
   );
@@ -61,12 +63,13 @@ export function usePin(form: CustomerForm) {
 
   /** The values to save once the pin suits the address; null if the user would rather see to the pin. */
   async function settle(values: CustomerValues): Promise<CustomerValues | null> {
-    if (stale) return (await ask('askKeep')) ? values : null;
+    if (stale) return (await ask('askKeep', 'change')) ? values : null;
     if (place || !undecided || missed || !geocoding.online) return values;
     const found = await find();
-    if (found || (await ask('askMissing'))) return { ...values, ...found };
+    if (found || (await ask('askMissing', canDrop ? 'drop' : 'enter'))) return { ...values, ...found };
     await dialogGone();
-    setPlacing(canShowMap());
+    if (canDrop) setPlacing(true);
+    else form.setFocus('pin');
     return null;
   }
 

@@ -41,17 +41,20 @@ export const customers = {
     sheetHint: 'Zoom in, and drag the map until the pin is on the customer’s door.',
     noStreets: 'This server has no street map. For an exact pin, paste coordinates from a maps app instead.',
     use: 'Use this place',
+    change: 'Change the pin',
+    drop: 'Drop a pin',
+    enter: 'Enter coordinates',
+    judgesEarlier: 'Check the pin: visits marked “Location unknown” will be judged by it, and only once.',
+    judgesLater: 'Earlier visits keep their result if the pin is moved.',
     askKeep: {
       title: 'Keep the old pin?',
       message: 'You changed the address but not the pin. Visits are checked against the pin.',
       confirm: 'Keep pin and save',
-      cancel: 'Change the pin',
     },
     askMissing: {
       title: 'No pin found for this address',
       message: 'Without a pin, visits to this customer can’t be verified.',
       confirm: 'Save without a pin',
-      cancel: 'Drop a pin',
     },
   },
   detail: {
