@@ -59,6 +59,11 @@ test('a drive-by is verified, but shows how little of it was within the radius',
   });
 });
 
+test('one ping does not vouch for a whole afternoon', async () => {
+  const employee = await atWork([ping(at('10:00'), 0)]);
+  expect(await employee.report('13:00')).toMatchObject({ verified: true, minutes: 180, minutesInRadius: 15 });
+});
+
 test('a wrong fix at the customer verifies nothing, even as the last ping of the visit', async () => {
   const employee = await atWork([...tenMinutesAt(5000).slice(0, 10), ping(at('10:10'), 0)]);
   await employee.report('10:10');
@@ -77,11 +82,16 @@ test('pings that arrive after the visit judge it again', async () => {
 
 test('a visit keeps the pin and the thresholds that it was judged by', async () => {
   const employee = await atWork(tenMinutesAt(80));
-  await employee.report('10:10');
+  expect((await employee.report('10:10')).pinMoved).toBe(false);
   await employee.owner.patch(employee.customerPath, place(9000));
   await employee.owner.patch('/company', { visitRadiusM: 50, minVisitMinutes: 30 });
   await employee.end(at('17:00'));
-  expect(await employee.listed()).toMatchObject({ verified: true, minDistanceM: 80, visitRadiusM: 150 });
+  expect(await employee.listed()).toMatchObject({
+    verified: true,
+    minDistanceM: 80,
+    visitRadiusM: 150,
+    pinMoved: true,
+  });
 });
 
 test("a customer's first pin judges the visits that had none", async () => {

@@ -15,7 +15,7 @@ test.each([
     { verdict: 'verified', minutes: 65, minutesInRadius: 1 },
     'Verified',
     '1 h 5 min · 80 m',
-    'Only 1 min of it within 150 m.',
+    'Seen within 150 m for only 1 min of it.',
   ],
   [{ verdict: 'ongoing', minutes: null }, 'Ongoing', 'ongoing · 80 m', null],
   [
@@ -23,6 +23,12 @@ test.each([
     'Unverified',
     '10 min · 1.2 km',
     'Too far: never within 150 m of the customer.',
+  ],
+  [
+    { verdict: 'too_far', minDistanceM: 400, pinMoved: true },
+    'Unverified',
+    '10 min · 400 m',
+    expect.stringContaining('The pin has since been changed'),
   ],
   [{ verdict: 'too_short', minutes: 2 }, 'Unverified', '2 min · 80 m', 'Too short: under 3 min.'],
   [

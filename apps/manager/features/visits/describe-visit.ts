@@ -26,7 +26,7 @@ function reasonFor(visit: Visit): string | null {
   const radius = t('units.metres', { value: visit.visitRadiusM });
   switch (visit.verdict) {
     case 'too_far':
-      return t('visits.verdict.tooFar', { radius });
+      return t(visit.pinMoved ? 'visits.verdict.tooFarFromOldPin' : 'visits.verdict.tooFar', { radius });
     case 'too_short':
       return t('visits.verdict.tooShort', { minimum: formatDuration(visit.minVisitMinutes) });
     case 'no_gps':

@@ -6,11 +6,12 @@ export const visits = {
     locationUnknown: 'Location unknown',
     stillThere: 'ongoing',
     tooFar: 'Too far: never within {{radius}} of the customer.',
+    tooFarFromOldPin: 'Never within {{radius}} of the pin as it was then. The pin has since been changed.',
     tooShort: 'Too short: under {{minimum}}.',
     noGps: 'No usable GPS position during the visit.',
     noPin: 'The customer has no map pin, so this visit can’t be verified.',
     customerDeleted: 'The customer had no map pin.',
-    inRadius: 'Only {{duration}} of it within {{radius}}.',
+    inRadius: 'Seen within {{radius}} for only {{duration}} of it.',
   },
   list: {
     verification: 'Verification',

@@ -33,6 +33,8 @@ export const visitSchema = z.object({
   minutesInRadius: z.number().nullable(),
   verified: z.boolean(),
   verdict: verdictSchema,
+  /** The customer's pin is no longer the one that this visit was judged by. */
+  pinMoved: z.boolean(),
   /** The thresholds that this visit was judged by. */
   visitRadiusM: z.number(),
   minVisitMinutes: z.number(),

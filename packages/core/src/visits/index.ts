@@ -7,6 +7,8 @@ export const VISIT_MARGIN = 15 * MINUTE;
 
 /** Time near the customer is worth showing when it is under this share of the visit. */
 const WELL_SHORT = 0.5;
+/** How far either side of its time a ping vouches for where someone was. */
+const PING_REACH = 15 * MINUTE;
 
 export interface VisitTerms {
   arriveAt: number;
@@ -45,8 +47,9 @@ export function measureVisit(
   // Each ping speaks for the time that is nearer to it than to any other.
   const inRadiusMs = during.reduce((sum, ping, index) => {
     const [before, after] = [during[index - 1], during[index + 1]];
-    const span = (after ? (ping.t + after.t) / 2 : leaveAt) - (before ? (before.t + ping.t) / 2 : arriveAt);
-    return metresAway(ping) <= visitRadiusM ? sum + span : sum;
+    const from = Math.max(before ? (before.t + ping.t) / 2 : arriveAt, ping.t - PING_REACH);
+    const to = Math.min(after ? (ping.t + after.t) / 2 : leaveAt, ping.t + PING_REACH);
+    return metresAway(ping) <= visitRadiusM ? sum + to - from : sum;
   }, 0);
   const fallsShort = inRadiusMs < WELL_SHORT * (leaveAt - arriveAt);
   return { minDistanceM, minutesInRadius: fallsShort ? Math.floor(inRadiusMs / MINUTE) : null };

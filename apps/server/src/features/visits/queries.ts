@@ -17,7 +17,12 @@ export const selectVisits = (db: CompanyDb) =>
     .selectAll('visits')
     .select(['companies.id as companyId', 'workDays.id as workDayId', 'workDays.timeZone'])
     .select(['employees.id as employeeId', 'employees.name as employeeName'])
-    .select(['customers.id as customerId', 'customers.name as customerName']);
+    .select([
+      'customers.id as customerId',
+      'customers.name as customerName',
+      'customers.lat',
+      'customers.lng',
+    ]);
 
 export type VisitRow = InferResult<ReturnType<typeof selectVisits>>[number];
 
@@ -38,6 +43,7 @@ export const toVisit = (row: VisitRow): Visit => ({
   minutesInRadius: row.minutesInRadius,
   verified: row.verdict === 'verified',
   verdict: row.verdict,
+  pinMoved: row.pinLat !== row.lat || row.pinLng !== row.lng,
   visitRadiusM: row.visitRadiusM,
   minVisitMinutes: row.minVisitMinutes,
 });
