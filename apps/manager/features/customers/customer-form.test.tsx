@@ -87,7 +87,7 @@ test('with no map, an address with no result asks for typed coordinates', async 
   await openApp('/customer/new', await newCompany());
   await fill({ Name: 'Depot', Address: 'Behind the old mill' });
   await press('Find from address');
-  expect(await screen.findByText(/No result for this address. Type or paste/)).toBeVisible();
+  expect(await screen.findByText(/doesn’t look up addresses. Type or paste/)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Place on map' })).toBeNull();
   await press('Save');
   expect(await savedBody()).toMatchObject({ lat: null, lng: null });

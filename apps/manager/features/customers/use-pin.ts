@@ -4,7 +4,7 @@ import type { LatLng } from '@field-team-tracker/core/route';
 import { foldText } from '@field-team-tracker/core/text';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { http, messageOf, useOnlineAction } from '@/api';
+import { http, messageOf, useOnlineAction, useServerInfo } from '@/api';
 import { confirm, dialogGone } from '@/components';
 import { t } from '@/i18n';
 import { canShowMap } from '@/platform/map';
@@ -30,6 +30,7 @@ export function usePin(form: CustomerForm) {
   const [miss, setMiss] = useState<{ address: string; message: string }>();
   const [placing, setPlacing] = useState(false);
   const canDrop = useHasStreets() && canShowMap();
+  const noGeocoder = useServerInfo().data?.geocoderEnabled === false;
   const geocoding = useOnlineAction(
     async (request: { address: string }) => (await http.post<GeocodeAnswer>('/geocode', request)).data.result,
   );
@@ -51,7 +52,8 @@ export function usePin(form: CustomerForm) {
       return null;
     }
     form.clearErrors('address');
-    let message: string = t(canShowMap() ? 'customers.pin.noResult' : 'customers.pin.noResultNoMap');
+    const advice = t(canShowMap() ? 'customers.pin.dropOrType' : 'customers.pin.typeOrPaste');
+    let message: string = t(noGeocoder ? 'customers.pin.noGeocoder' : 'customers.pin.noResult', { advice });
     const found = await geocoding.run(request.data).catch((error: unknown) => {
       message = messageOf(error);
       return null;

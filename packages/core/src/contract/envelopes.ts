@@ -33,6 +33,7 @@ export const serverInfoSchema = z.object({
   name: z.literal('field-team-tracker'),
   version: z.string(),
   mailEnabled: z.boolean(),
+  geocoderEnabled: z.boolean(),
   mapTilesUrl: z.string().nullable(),
   mapTilesCredit: z.string().nullable(),
 });

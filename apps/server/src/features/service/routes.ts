@@ -21,6 +21,7 @@ export const serviceRoutes: Routes = (app) => {
       name: 'field-team-tracker' as const,
       version: VERSION,
       mailEnabled: Boolean(app.config.SMTP_URL),
+      geocoderEnabled: Boolean(app.config.GEOCODER_URL),
       mapTilesUrl: app.config.MAP_TILES_URL ?? null,
       mapTilesCredit: app.config.MAP_TILES_CREDIT ?? null,
     }),
