@@ -22,9 +22,9 @@ export function simplifyPath<P extends LatLng>(path: readonly P[], maxPoints: nu
   });
   let tolerance = DRAWING_TOLERANCE_M;
   do {
-    const kept = new Set(simplify(projected, tolerance));
-    projected = projected.filter((point) => kept.has(point));
-    tolerance *= 1.5;
+    // It gives back some of the objects that it was given.
+    projected = simplify(projected, tolerance) as typeof projected;
+    tolerance *= 2;
   } while (projected.length > Math.max(2, maxPoints));
   return projected.map(({ point }) => point);
 }

@@ -28,6 +28,7 @@ export function restsAndGaps(stretch: StretchRecord): RestOrGap[] {
   const taken = [...gaps, ...stretch.visits];
   const rests = stretch.stays.flatMap(({ lat, lng, from, to }) =>
     taken
+      .filter((cut) => cut.from < to && cut.to > from)
       .reduce(without, [{ from: Math.max(from, stretch.from), to: Math.min(to, stretch.to) }])
       .filter((rest) => rest.to - rest.from >= STAY.shortestMs)
       .map((rest): RestOrGap => ({ kind: 'idle', ...rest, place: { lat, lng } })),

@@ -1,6 +1,6 @@
 import type { DayFigures } from '@field-team-tracker/core/attendance';
 import type { TimelineRow } from '@field-team-tracker/core/contract';
-import type { LatLng } from '@field-team-tracker/core/route';
+import type { LatLng, TimedPoint } from '@field-team-tracker/core/route';
 import { toIso, toIsoOrNull } from '@field-team-tracker/core/time';
 import { toVisit, type VisitRow } from '../visits/queries';
 import type { TracedPeriod } from './traced-periods';
@@ -23,7 +23,7 @@ export function timelineOf(
   periods: readonly TracedPeriod[],
   visits: readonly VisitRow[],
 ) {
-  const path = periods.flatMap(({ route }) => route.path);
+  const path = periods.reduce<TimedPoint[]>((all, { route }) => all.concat(route.path), []);
   const placeAt = (instant: number) => path.findLast(({ t }) => t <= instant);
 
   const rows = [row('start', figures.startAt, null, path[0])];
