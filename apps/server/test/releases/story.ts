@@ -47,6 +47,11 @@ export async function playStory(server) {
   await write();
   const times = { startAt: toIso(at('08:30')), endAt: toIso(at('17:00')) };
   await manager.post(`/work-days/${workDay.id}/corrections`, { ...times, reason: 'Flat battery' });
+  await driver.start(at('18:00'));
+  await manager.post(`/work-days/${workDay.id}/corrections`, {
+    endAt: toIso(at('19:00')),
+    reason: 'Call-out',
+  });
   await leaver.work(outing(MONDAY));
   await owner.delete(`/employees/${leaver.id}`);
 

@@ -1,37 +1,37 @@
 insert into "companies" ("key","id","settings","createdAt","deletedAt") values
-(1,'8146b4f2-83a7-4f6c-83e3-dbdbf87e77b0','{"name":"Café d’Or","timeZone":"Europe/London","workingDays":[1,2,3,4,5],"dayStart":"08:30","dayEnd":"18:00","holidays":["2026-12-25"],"graceMinutes":30,"offlineMinutes":15,"visitRadiusM":150,"minVisitMinutes":3}',1780484400000,null);
+(1,'def30e47-c924-4277-9302-5b331cbf0db6','{"name":"Café d’Or","timeZone":"Europe/London","workingDays":[1,2,3,4,5],"dayStart":"08:30","dayEnd":"18:00","holidays":["2026-12-25"],"graceMinutes":30,"offlineMinutes":15,"visitRadiusM":150,"minVisitMinutes":3}',1780484400000,null);
 insert into "members" ("key","id","companyKey","role","name","email","passwordHash","theme","alerts","createdAt") values
-(1,'b95c85bc-b897-4e28-9f28-27a307bf8b5e',1,'owner','Owner','009fe678-4a08-48f5-bd14-111f8a452c9d@example.com','$argon2id$v=19$m=19456,t=2,p=1$IgDj0KnBuyYm7AtyqaQzaw$z1qhbaUPO3czzKEiMcb2sf2fGUkoyvvr1x4kpRZR0Mw','system','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"00:00","quietEnd":"00:00"}',1780484400000),
-(2,'465b53a0-436f-4284-a1ee-88187d454d2d',1,'manager','Manager','318c755b-53d5-43f1-807d-fe3048adec29@example.com','$argon2id$v=19$m=19456,t=2,p=1$2cLPymQl39sPHx89CNrUOA$rYYCmP99sn0SCQmpYrgXIc6xjdeWZ4QbwjvBMgcNubA','dark','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"22:00","quietEnd":"06:00"}',1780484400000);
+(1,'cf2b6b7d-ba56-4961-b786-821978854ca2',1,'owner','Owner','902821e1-22cf-4247-a632-30b6483a654f@example.com','$argon2id$v=19$m=19456,t=2,p=1$ndrYkAVTSwb9yYTLSiyzKA$LzIRovAjbqoDbkIgR2Re6tpn7o60CkT5lr0fTHujM5M','system','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"00:00","quietEnd":"00:00"}',1780484400000),
+(2,'96cec3f3-248c-4dbe-b6be-341f46d387ac',1,'manager','Manager','767a3227-54f1-4e8f-94e4-dd138255b550@example.com','$argon2id$v=19$m=19456,t=2,p=1$PATDuSvLF2Rh86cyrKaBZw$OFgFFeU1XT9WlGZh0LmTdTKvuF1XL81MVE15qZUiYsQ','dark','{"offline":true,"notStarted":true,"followUpsDue":true,"flaggedNotes":true,"quietStart":"22:00","quietEnd":"06:00"}',1780484400000);
 insert into "employees" ("key","id","companyKey","name","sortName","phone","code","codeKey","active","paired","createdAt") values
-(1,'dcf9011e-01bf-4a4b-a599-147bbe282c9a',1,'Zoë O''Neil 🚗','zoe o''neil 🚗','+442079460001','E1','e1',1,1,1780484400000),
-(2,'6b51935d-3fc5-4c0c-b092-f2b2a3fd5f20',1,'Employee 2','employee 2','+442079460002','E2','e2',1,1,1780484400000),
-(3,'33aa1b1e-93b2-4305-ba59-07589d1a28c2',1,'Employee 3','employee 3','+442079460003','E3','e3',0,0,1780484400000),
-(4,'288de00d-3f9e-437b-a6e3-ae832b18b3a3',1,'Employee 4','employee 4','+442079460004','E4','e4',1,1,1780484400000),
-(5,'df7034a5-1261-4e3a-84c3-f96253303094',1,'Employee 5','employee 5','+442079460005','E5','e5',1,1,1780484400000);
+(1,'29f6bc3e-1b01-4dbf-ba4a-671df4c9ec38',1,'Zoë O''Neil 🚗','zoe o''neil 🚗','+442079460001','E1','e1',1,1,1780484400000),
+(2,'f64b73f8-0a02-48f5-b4af-f380ca2be7a4',1,'Employee 2','employee 2','+442079460002','E2','e2',1,1,1780484400000),
+(3,'f4136a57-1aeb-42f8-99e3-28168730e127',1,'Employee 3','employee 3','+442079460003','E3','e3',0,0,1780484400000),
+(4,'2791af05-3ffa-4a19-ae62-de65ffc64dcc',1,'Employee 4','employee 4','+442079460004','E4','e4',1,1,1780484400000),
+(5,'c2820c6c-ae59-45a0-8083-deb56b939c28',1,'Employee 5','employee 5','+442079460005','E5','e5',1,1,1780484400000);
 insert into "tokens" ("hash","companyKey","purpose","memberKey","employeeKey","expiresAt","pushToken") values
-('Pv72xLAjo4aZIIRRs7IH-0U8M_irgO951RXamgVPWdw',1,'device',null,2,null,null),
-('RNLBKCnvNHH1yb_KPtDwuNmE76FTUBgOjbs2K7cLVXQ',1,'device',null,4,null,null),
-('X1P-n8JaHT0zRDr6_RGY4ATcLHZSeuQhob4AAkxPa7A',1,'device',null,5,null,null),
-('_8Ig1fzZEtte36zNocacWKUE5a-0_PPvwsynvK1cHqU',1,'pairing',null,1,1780570800000,null),
-('hEGVA6CDsFGj2IyHIjm7xryG8kLm8lTmdxNqrnGCvwE',1,'device',null,1,null,null),
-('kJB6zPxulFpPA4IaZ7Imf_fmxazZh6VE822i3bZ-Z_I',1,'invite',1,null,1781089200000,null),
-('nltMri4sEqGTTACByDVO2Txvb8x29pSY_qWxbyWSUKM',1,'session',1,null,1783076400000,null),
-('vZoRgZfqptIm1R264LblQhJ_JqkyfBn54xxG9vrcf7Q',1,'session',2,null,1783076400000,'local'),
-('xAhHt4z5q0M3FBeVz2nLzvtsEM1uIW46JQOMVjQbxc8',1,'reset',1,null,1780570800000,null);
+('3sKFR5K89VUpJSG7-75oRCQkfx5TPbDLWFmTCL6a0VY',1,'device',null,4,null,null),
+('Bx4EMEizwmw8An_g0ZG58vqMTGBWKViTloHDX1YgnsM',1,'device',null,2,null,null),
+('CBF8Dqbp7ia6tA2OM-XA2E9W0xgdE5Kd_qvSb3KZSgE',1,'device',null,1,null,null),
+('Hd9lffBnQCqu1iFRCAIjc1cVDH4Z6Bqvotz3mpP3Dxs',1,'reset',1,null,1780570800000,null),
+('JnpwHz6o76cO6UBMmD5bToxiwYZA3m27z1lKxWFwguQ',1,'pairing',null,1,1780570800000,null),
+('Lu5PfpssstwXiRobMw4tzwTtUMpDl1o9uGjmE6B-UQM',1,'session',2,null,1783076400000,'local'),
+('SdpafSZYM1cJPQTZ03VrSerBoXuSC560AmREVV4GGGA',1,'invite',1,null,1781089200000,null),
+('_4iOscavZ248M8sv0b-apf8J01VvuZHFu-PG1tk-c-4',1,'device',null,5,null,null),
+('pmWXMeKt3oCp0zhObidQVf31Vk5UEdTWDVAsPrzjHWE',1,'session',1,null,1783076400000,null);
 insert into "attempts" ("hash","count","resetsAt") values
 ('-kE_VF8lfPB59ihYNpTIjKRA90fbCUvO_6g00wSxd4k',0,1780485300000),
-('Ro-yfzMptxsxKSQFvspApjjrxTk_6vEW_1sAorFJkYw',2,1780488000000),
+('W457AGxeD4qvhpXoVM0ik8WQqITU4YnMIYDSNDR6CHo',2,1780488000000),
 ('Wru1DInFuP4rEyQA4SKDUgJnVZwozXvJgLpaDBjsdts',0,1780485300000),
 ('dmlSHYM0PHeuEAOtCX0KXIu1seiT4iYzwi3RKmjCKPM',1,1780488000000);
 insert into "workDays" ("key","id","companyKey","employeeKey","date","timeZone","latest","firstStartAt","record","minutes","activeMinutes","visitsUntil","createdAt","changedAt") values
-(1,'dcf9011e-01bf-4a4b-a599-147bbe282c9a_2026-06-01',1,1,'2026-06-01','Europe/London',0,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780315200000},{"from":1780318800000,"to":1780319340000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000,"correctedStart":1780302600000,"correctedEnd":{"at":1780333200000,"through":1780318800000},"nextStartAt":1780483500000}',510,450,1780318920000,1780484400000,1780484400000),
-(2,'33aa1b1e-93b2-4305-ba59-07589d1a28c2_2026-06-01',1,3,'2026-06-01','Europe/London',1,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780305300000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000}',15,15,null,1780484400000,1780484400000),
-(3,'6b51935d-3fc5-4c0c-b092-f2b2a3fd5f20_2026-06-02',1,2,'2026-06-02','Europe/London',0,1780390800000,'{"stretches":[{"from":1780390800000,"to":null}],"lateAfter":1780387200000,"notEndedAfter":1780426800000,"cutShortAt":1780477200000}',null,null,null,1780484400000,1780484400000),
-(4,'6b51935d-3fc5-4c0c-b092-f2b2a3fd5f20_2026-06-03',1,2,'2026-06-03','Europe/London',1,1780477200000,'{"stretches":[{"from":1780477200000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
-(5,'dcf9011e-01bf-4a4b-a599-147bbe282c9a_2026-06-03',1,1,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
-(6,'288de00d-3f9e-437b-a6e3-ae832b18b3a3_2026-06-03',1,4,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
-(7,'df7034a5-1261-4e3a-84c3-f96253303094_2026-06-03',1,5,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000);
+(1,'29f6bc3e-1b01-4dbf-ba4a-671df4c9ec38_2026-06-01',1,1,'2026-06-01','Europe/London',0,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780315200000},{"from":1780318800000,"to":1780319340000},{"from":1780336800000,"to":null}],"lateAfter":1780300800000,"notEndedAfter":1780340400000,"correctedStart":1780302600000,"correctedEnd":{"at":1780340400000,"through":1780336800000,"earlier":{"at":1780333200000,"through":1780318800000}},"cutShortAt":1780483500000,"nextStartAt":1780483500000}',630,510,1780318920000,1780484400000,1780484400000),
+(2,'f4136a57-1aeb-42f8-99e3-28168730e127_2026-06-01',1,3,'2026-06-01','Europe/London',1,1780304400000,'{"stretches":[{"from":1780304400000,"to":1780305300000}],"lateAfter":1780300800000,"notEndedAfter":1780340400000}',15,15,null,1780484400000,1780484400000),
+(3,'f64b73f8-0a02-48f5-b4af-f380ca2be7a4_2026-06-02',1,2,'2026-06-02','Europe/London',0,1780390800000,'{"stretches":[{"from":1780390800000,"to":null}],"lateAfter":1780387200000,"notEndedAfter":1780426800000,"cutShortAt":1780477200000}',null,null,null,1780484400000,1780484400000),
+(4,'f64b73f8-0a02-48f5-b4af-f380ca2be7a4_2026-06-03',1,2,'2026-06-03','Europe/London',1,1780477200000,'{"stretches":[{"from":1780477200000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
+(5,'29f6bc3e-1b01-4dbf-ba4a-671df4c9ec38_2026-06-03',1,1,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
+(6,'2791af05-3ffa-4a19-ae62-de65ffc64dcc_2026-06-03',1,4,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000),
+(7,'c2820c6c-ae59-45a0-8083-deb56b939c28_2026-06-03',1,5,'2026-06-03','Europe/London',1,1780483500000,'{"stretches":[{"from":1780483500000,"to":null}],"lateAfter":1780473600000,"notEndedAfter":1780513200000}',null,null,null,1780484400000,1780484400000);
 insert into "dayProgress" ("workDayKey","companyKey","pingCount","lastPingAt","distanceM","cappedM","cappedAt","seenAt","lat","lng","speedMps","movedAt","batteryPct","mocked","updatedAt","checkpoint") values
 (1,1,25,1780319340000,4204,4204,1780319340000,1780319340000,10.0188857,20,0,1780319160000,80,1,1780484400000,null),
 (2,1,16,1780305300000,2104,2104,1780305300000,1780305300000,10.0189577,20,0,null,80,0,1780484400000,null),
@@ -134,26 +134,27 @@ insert into "pings" ("workDayKey","t","companyKey","lat","lng","accuracy","speed
 (7,1780483920000,1,100189577,200000000,100,0,0,null,null),
 (7,1780483980000,1,100197851,200000000,100,200,0,420000,96);
 insert into "corrections" ("key","id","companyKey","workDayKey","authorKey","originalStartAt","originalEndAt","startAt","endAt","reason","createdAt") values
-(1,'efbb0543-9c7c-4940-a1d1-bdf6f0dd98ae',1,1,2,1780304400000,1780319340000,1780302600000,1780333200000,'Flat battery',1780484400000);
+(1,'4f8d69ac-73a5-46af-80c3-d5a9905323ab',1,1,2,1780304400000,1780319340000,1780302600000,1780333200000,'Flat battery',1780484400000),
+(2,'d9bd36c2-8729-43ce-a0a8-a6a3dd397fc0',1,1,2,1780302600000,null,null,1780340400000,'Call-out',1780484400000);
 insert into "customers" ("key","id","companyKey","name","sortName","searchText","phone","address","lat","lng","placeId","tag","assigneeKey","followUpDate","lastVisitAt") values
-(1,'c140af4f-d34b-498c-b3c3-4247d3711b03',1,'Shop','shop','shop 1 high st; leeds
+(1,'4a91c046-775e-49d9-96d4-846228ac50b0',1,'Shop','shop','shop 1 high st; leeds
 +441134960000','+441134960000','1 High St; Leeds',10.018885741265345,20,'p1','lead',1,'2026-06-01',1780477680000),
-(3,'b4b2dbd7-8083-45df-aecd-aa185414efa5',1,'Kiosk','kiosk','kiosk
+(3,'a96b1453-fb9d-4be1-bbe1-a63165bb1058',1,'Kiosk','kiosk','kiosk
 ',null,null,null,null,null,'active',null,null,null),
-(4,'14fb3527-403f-4079-a3ea-60738e920ccf',1,'Kiosk','kiosk','kiosk
+(4,'3bffc552-55ba-4419-950d-c0e6566cad1e',1,'Kiosk','kiosk','kiosk
 ',null,null,null,null,null,'lost',null,null,null);
 insert into "visits" ("key","id","companyKey","customerKey","employeeKey","workDayKey","date","arriveAt","reportedLeaveAt","leaveAt","pinLat","pinLng","visitRadiusM","minVisitMinutes","minDistanceM","minutesInRadius","verdict") values
-(1,'14835837-904a-40f2-9b1f-d6ea353a2180',1,1,1,1,'2026-06-01',1780304880000,1780305300000,1780305300000,10.018885741265345,20,150,3,0,null,'verified'),
-(2,'11b95544-774c-4222-9c67-60daa17f6d7f',1,null,1,1,'2026-06-01',1780318860000,1780318920000,1780318920000,null,null,150,3,null,null,'location_unknown'),
-(3,'22789fb6-349f-4701-98f7-a9a050de8783',1,1,2,4,'2026-06-03',1780477680000,null,null,10.018885741265345,20,150,3,0,null,'ongoing');
+(1,'51fe59a9-26ee-4ce5-9fe9-0aea65a06aa3',1,1,1,1,'2026-06-01',1780304880000,1780305300000,1780305300000,10.018885741265345,20,150,3,0,null,'verified'),
+(2,'6221ad09-28b8-4f7b-81cb-d988a25bc1c5',1,null,1,1,'2026-06-01',1780318860000,1780318920000,1780318920000,null,null,150,3,null,null,'location_unknown'),
+(3,'cb1a6c2b-a84a-4bde-a134-997f464688c6',1,1,2,4,'2026-06-03',1780477680000,null,null,10.018885741265345,20,150,3,0,null,'ongoing');
 insert into "notes" ("key","id","companyKey","customerKey","employeeKey","visitKey","text","flaggedAt","status","reply","repliedByKey","reviewedAt","createdAt") values
-(1,'444f80cb-8e4a-48d5-b9c1-b1a9e4f0a5dd',1,1,1,1,'Wants
+(1,'c8f62570-a250-4d7c-92ea-a50e05f722b0',1,1,1,1,'Wants
 a "discount"',1780484400000,'reviewed','Agreed',2,1780484400000,1780484400000),
-(2,'ad98613a-4a09-4220-afa5-a2d7d67d38be',1,1,1,1,'Wants
+(2,'c4dd09b2-b698-40ea-8de0-280380b2486b',1,1,1,1,'Wants
 a "discount"',1780484400000,'open',null,null,null,1780484400000);
 insert into "imports" ("companyKey","kind","importId","result","createdAt") values
 (1,'customers','first','{"valid":2,"invalid":1,"imported":2,"skipped":[{"row":4,"reason":"Name is missing."}],"warnings":[{"row":3,"reason":"Duplicate: the same name and phone as row 2."}],"columns":["name","tag"],"mapping":{"name":"name","phone":null,"address":null,"tag":"tag","assignee_code":null,"follow_up":null,"lat":null,"lng":null},"unmapped":[]}',1780484400000);
 insert into "alerts" ("companyKey","memberKey","subject","collectionId","createdAt") values
 (1,2,'follow_up:2026-06-03',null,1780484400000),
-(1,2,'note:ad98613a-4a09-4220-afa5-a2d7d67d38be',null,1780484400000),
-(1,2,'offline:6b51935d-3fc5-4c0c-b092-f2b2a3fd5f20:2026-06-03',null,1780484400000);
+(1,2,'note:c4dd09b2-b698-40ea-8de0-280380b2486b',null,1780484400000),
+(1,2,'offline:f64b73f8-0a02-48f5-b4af-f380ca2be7a4:2026-06-03',null,1780484400000);
