@@ -1,0 +1,4 @@
+declare module '*.woff2' {
+  const file: string;
+  export default file;
+}
