@@ -85,7 +85,7 @@ export const useFieldStyles = makeStyles(({ colors, fonts, type, radius, size, s
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
-    fontFamily: fonts.regular,
+    ...fonts.regular,
     fontSize: type.input.fontSize,
     color: colors.text,
     // The box around the input shows the focus.

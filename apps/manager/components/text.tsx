@@ -31,8 +31,8 @@ function lookOf(theme: Theme, variant: TextVariant, ink: string, weight?: FontWe
   const key = `${variant} ${ink} ${weight}`;
   let look = looks.get(key);
   if (!look) {
-    const family = weight && { fontFamily: theme.fonts[weight] };
-    ({ look } = StyleSheet.create({ look: { ...theme.type[variant], ...family, color: ink } }));
+    const face = weight && theme.fonts[weight];
+    ({ look } = StyleSheet.create({ look: { ...theme.type[variant], ...face, color: ink } }));
     looks.set(key, look);
   }
   return look;

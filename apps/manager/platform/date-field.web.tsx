@@ -32,7 +32,7 @@ export function DateInput({ mode, label, value, onChange, min, max, disabled, ch
     outlineColor: colors.primary,
     background: 'none',
     color: value || typed ? colors.text : colors.placeholder,
-    fontFamily: fonts.regular,
+    ...fonts.regular,
     fontSize: 16,
   };
 

@@ -26,7 +26,8 @@ for (const [family, files] of Object.entries(FILES)) {
   for (const [letters, file] of Object.entries(files)) {
     const source = `url("${Asset.fromModule(file).uri}")`;
     const unicodeRange = ranges[letters as keyof typeof files];
-    document.fonts.add(new FontFace(family, source, { unicodeRange, display: 'swap' }));
+    // Each family is one weight, which the browser must not thicken.
+    document.fonts.add(new FontFace(family, source, { unicodeRange, weight: '400 700', display: 'swap' }));
   }
 }
 

@@ -46,7 +46,7 @@ export function LeafletMap(props: EngineProps) {
     '--hairline': colors.hairline,
     '--ring': markerColors.ring,
     '--shadow': cardShadow,
-    '--font': fonts.semibold,
+    '--font': fonts.semibold.fontFamily,
   };
   // Leaflet adds classes to its container, so React must own only the wrapper's attributes.
   return (
