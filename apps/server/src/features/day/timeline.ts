@@ -23,6 +23,7 @@ export function timelineOf(
   periods: readonly TracedPeriod[],
   visits: readonly VisitRow[],
 ) {
+  // Over thousands of points, flatMap is far slower.
   const path = periods.reduce<TimedPoint[]>((all, { route }) => all.concat(route.path), []);
   const placeAt = (instant: number) => path.findLast(({ t }) => t <= instant);
 
