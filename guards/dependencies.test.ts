@@ -3,8 +3,8 @@ import { isBuiltin } from 'node:module';
 import ts from 'typescript';
 import { expect, test } from 'vitest';
 import { inRoot } from '../scripts/lib/run.js';
+import { shippedCode } from '../scripts/lib/sources.js';
 import { REVIEWED } from './reviewed-dependencies';
-import { sourcesUnder } from './sources';
 
 const readPackage = (folder) => JSON.parse(readFileSync(inRoot(`${folder}/package.json`), 'utf8'));
 const { workspaces } = readPackage('.');
@@ -23,7 +23,7 @@ test.each(folders)('every runtime dependency in %s/package.json has been reviewe
 // Both bundlers take whatever is imported, even a development tool or another package's dependency.
 test.each(workspaces)('the code of %s imports only reviewed packages', (folder) => {
   const isReviewed = (path) => allowed.some((name) => path === name || path.startsWith(`${name}/`));
-  const imports = sourcesUnder(inRoot(folder)).flatMap((file) =>
+  const imports = shippedCode(folder).flatMap((file) =>
     ts
       .preProcessFile(readFileSync(file, 'utf8'), true, true)
       .importedFiles.map(({ fileName: path }) => ({ file, path }))

@@ -2,14 +2,14 @@ import { readFileSync } from 'node:fs';
 import { relative, sep } from 'node:path';
 import { expect, test } from 'vitest';
 import { inRoot } from '../scripts/lib/run.js';
-import { sourcesUnder } from './sources';
+import { shippedCode } from '../scripts/lib/sources.js';
 
-const APP = inRoot('apps/manager');
+const APP = 'apps/manager';
 
 const filesWith = (pattern) =>
-  sourcesUnder(APP)
+  shippedCode(APP)
     .filter((file) => pattern.test(readFileSync(file, 'utf8')))
-    .map((file) => relative(APP, file).replaceAll(sep, '/'));
+    .map((file) => relative(inRoot(APP), file).replaceAll(sep, '/'));
 
 test('the app never asks Expo, Apple or Google for a push token', () => {
   const remotePush =

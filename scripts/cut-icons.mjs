@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
 import { inRoot } from './lib/run.js';
-import { sourceFiles } from './lib/stale.js';
+import { sourceFiles } from './lib/sources.js';
 
 const require = createRequire(import.meta.url);
 const allGlyphs = require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json');

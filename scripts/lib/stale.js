@@ -1,17 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { inRoot } from './run.js';
-
-const NOT_SOURCE = /^(\.|(node_modules|dist|test|android|ios|expo-env\.d\.ts)$)|\.test\.tsx?$/;
-
-export function sourceFiles(path) {
-  if (!statSync(inRoot(path)).isDirectory()) return [path];
-  return readdirSync(inRoot(path))
-    .filter((name) => !NOT_SOURCE.test(name))
-    .sort()
-    .flatMap((name) => sourceFiles(join(path, name)));
-}
+import { sourceFiles } from './sources.js';
 
 /** Runs `build` unless `output` was made from exactly these sources. */
 export async function buildIfStale({ name, sources, output }, build) {
